@@ -1,0 +1,22 @@
+import { createContext, useContext, type ComponentType } from 'react';
+import type { Clock } from './clock';
+import type { DatePickerService, GradientProps } from './platformViews';
+import type { Store } from './store';
+
+/** Everything that differs by platform. Each entry point passes its own implementations. */
+export interface Services {
+  store: Store;
+  clock: Clock;
+  /** The BCP 47 tag whose region conventions format money and dates, such as "en-GB". */
+  locale: string;
+  Gradient: ComponentType<GradientProps>;
+  datePicker: DatePickerService;
+}
+
+export const ServicesContext = createContext<Services | undefined>(undefined);
+
+export function useServices(): Services {
+  const services = useContext(ServicesContext);
+  if (!services) throw new Error('useServices must be called inside a ServicesContext provider');
+  return services;
+}
