@@ -1,7 +1,10 @@
-import type { Plan } from '../domain/plan';
-import type { Preferences } from '../domain/preferences';
+import { EMPTY_PLAN, type Plan } from '../domain/plan';
+import { DEFAULT_PREFERENCES, type Preferences } from '../domain/preferences';
 
 export type StoredData = Plan & { readonly preferences: Preferences };
+
+/** The value of each collection that has never been saved. */
+export const DEFAULT_STORED_DATA: StoredData = { ...EMPTY_PLAN, preferences: DEFAULT_PREFERENCES };
 
 export type LoadResult =
   | { status: 'loaded'; data: StoredData }
@@ -12,7 +15,12 @@ export type LoadResult =
 export interface Store {
   /** Rejects if the storage cannot be read. */
   load(): Promise<LoadResult>;
-  /** Stages one collection. The saves of one tick commit atomically, and settle together. */
+  /**
+   * Stages one collection. The saves of one tick commit atomically, and settle together. Rejects
+   * until `load` has resolved, and after `newerVersion`. After `corrupt`, the first commit sets the
+   * corrupt data aside and starts from DEFAULT_STORED_DATA.
+   */
   save<Name extends keyof StoredData>(collection: Name, records: StoredData[Name]): Promise<void>;
+  /** Atomically deletes all data, including any that was set aside. */
   clear(): Promise<void>;
 }
