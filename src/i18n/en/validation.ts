@@ -1,0 +1,27 @@
+import type { ViolationReason } from '../../domain/validation/violation';
+
+export const validation = {
+  required: 'This needs filling in',
+  notText: 'This must be text',
+  textTooLong: 'Use 10,000 characters or fewer',
+  notColour: 'Use a colour such as #22C55E',
+  notDate: 'This is not a real date',
+  yearOutOfRange: 'Use a year from 1900 to 2199',
+  notBoolean: 'Use true or false',
+  notNumber: 'This is not a number',
+  tooManyDecimals: 'Use no more than two decimal places',
+  notPositive: 'This must be more than zero',
+  negative: 'This cannot be negative',
+  amountTooLarge: 'Amounts must be under 10 billion',
+  rateTooLarge: 'This cannot be more than {{max}}%',
+  integerOutOfRange: 'Use a whole number from {{min}} to {{max}}',
+  unknownValue: 'Use one of: {{allowed}}',
+  lowAboveExpected: 'Low cannot be more than the expected amount',
+  highBelowExpected: 'High cannot be less than the expected amount',
+  endBeforeStart: 'This cannot be before the start date',
+  transferToSelf: 'Choose two different accounts',
+  conflictingField: 'This does not go with {{otherField}}',
+  missingPartner: 'This needs filling in too',
+  duplicateId: 'Another record has the same id',
+  danglingReference: 'This refers to a record that does not exist',
+} as const satisfies Record<ViolationReason, string>;
