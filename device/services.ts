@@ -1,0 +1,17 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import type { Services } from '../src/services/services';
+import { datePicker } from './datePicker';
+import { Gradient } from './Gradient';
+import { getDeviceLocale } from './locale';
+import { createDeviceStore } from './store/deviceStore';
+
+export function createDeviceServices(): Services {
+  return {
+    // Unlike a database from createAsyncStorage, the default export is excluded from iOS backups.
+    store: createDeviceStore(AsyncStorage),
+    clock: { getTime: () => Date.now() },
+    locale: getDeviceLocale(),
+    Gradient,
+    datePicker,
+  };
+}
