@@ -11,7 +11,7 @@ module.exports = {
           { configFile: false, presets: ['module:@react-native/babel-preset'] },
         ],
       },
-      transformIgnorePatterns: ['node_modules/(?!@noble/|uuid/)'],
+      transformIgnorePatterns: ['node_modules/(?!@noble/|uuid/|react-native-fs/)'],
     },
   ],
 };

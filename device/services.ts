@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import type { Services } from '../src/services/services';
 import { datePicker } from './datePicker';
+import { deviceFiles } from './files/deviceFiles';
 import { Gradient } from './Gradient';
 import { getDeviceLocale } from './locale';
 import { createDeviceStore } from './store/deviceStore';
@@ -10,6 +11,7 @@ export function createDeviceServices(): Services {
     // Unlike a database from createAsyncStorage, the default export is excluded from iOS backups.
     store: createDeviceStore(AsyncStorage),
     clock: { getTime: () => Date.now() },
+    files: deviceFiles,
     locale: getDeviceLocale(),
     Gradient,
     datePicker,

@@ -1,5 +1,6 @@
 import { createContext, useContext, type ComponentType } from 'react';
 import type { Clock } from './clock';
+import type { Files } from './files';
 import type { DatePickerService, GradientProps } from './platformViews';
 import type { Store } from './store';
 
@@ -7,6 +8,7 @@ import type { Store } from './store';
 export interface Services {
   store: Store;
   clock: Clock;
+  files: Files;
   /** The BCP 47 tag whose region conventions format money and dates, such as "en-GB". */
   locale: string;
   Gradient: ComponentType<GradientProps>;
