@@ -1,0 +1,8 @@
+import type { TFunction } from 'i18next';
+import type { Violation } from '../domain/validation/violation';
+
+const BLANK_PARAMS = { min: '', max: '', allowed: '', otherField: '' };
+
+export function describeViolation(t: TFunction, { reason, params }: Violation): string {
+  return t(`validation.${reason}`, { ...BLANK_PARAMS, ...params });
+}
