@@ -1,0 +1,72 @@
+import {
+  createContext,
+  useCallback,
+  useContext,
+  useEffect,
+  useId,
+  useLayoutEffect,
+  useMemo,
+  useState,
+  type ReactNode,
+} from 'react';
+
+/** iOS drops a modal that is presented while the previous one is still being dismissed. */
+export const MODAL_DISMISSAL_MS = 60;
+
+interface OverlayStack {
+  presentedId: string | undefined;
+  /** Pushes `id` on the stack, and returns the function that removes it. */
+  registerOverlay(id: string): () => void;
+}
+
+const OverlayStackContext = createContext<OverlayStack | undefined>(undefined);
+const OverlaysHiddenContext = createContext(false);
+
+interface OverlayProviderProps {
+  /** Removes every native modal and toast, which no view of the app could cover. */
+  isHidden: boolean;
+  children: ReactNode;
+}
+
+/** Presents one native modal at a time: the most recently mounted overlay. */
+export function OverlayProvider({ isHidden, children }: OverlayProviderProps) {
+  const [ids, setIds] = useState<readonly string[]>([]);
+  // The overlay whose native modal is on screen or is being dismissed.
+  const [occupantId, setOccupantId] = useState<string>();
+  const topId = isHidden ? undefined : ids[ids.length - 1];
+  if (occupantId === undefined && topId !== undefined) setOccupantId(topId);
+
+  const isDismissing = occupantId !== undefined && occupantId !== topId;
+  useEffect(() => {
+    if (!isDismissing) return;
+    const timer = setTimeout(() => setOccupantId(undefined), MODAL_DISMISSAL_MS);
+    return () => clearTimeout(timer);
+  }, [isDismissing]);
+
+  const registerOverlay = useCallback((id: string) => {
+    setIds((current) => [...current, id]);
+    return () => setIds((current) => current.filter((otherId) => otherId !== id));
+  }, []);
+  const presentedId = isDismissing ? undefined : occupantId;
+  const stack = useMemo(() => ({ presentedId, registerOverlay }), [presentedId, registerOverlay]);
+
+  return (
+    <OverlaysHiddenContext value={isHidden}>
+      <OverlayStackContext value={stack}>{children}</OverlayStackContext>
+    </OverlaysHiddenContext>
+  );
+}
+
+/** Queues the calling overlay while it is mounted, and tells whether to render its modal now. */
+export function useIsPresented(): boolean {
+  const stack = useContext(OverlayStackContext);
+  if (!stack) throw new Error('useIsPresented must be called inside an OverlayProvider');
+  const { presentedId, registerOverlay } = stack;
+  const id = useId();
+  useLayoutEffect(() => registerOverlay(id), [registerOverlay, id]);
+  return presentedId === id;
+}
+
+export function useAreOverlaysHidden(): boolean {
+  return useContext(OverlaysHiddenContext);
+}

@@ -1,0 +1,97 @@
+import { useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Dimensions, Keyboard, Pressable, View } from 'react-native';
+import { ColorDot } from '../ui/ColorDot';
+import { Icon, type IconName } from '../ui/Icon';
+import type { SingleChoiceProps } from '../ui/option';
+import { joinLabelParts } from '../ui/RowContainer';
+import { Text } from '../ui/Text';
+import { MODAL_DISMISSAL_MS, useAreOverlaysHidden } from './OverlayProvider';
+import { PickerMenu, type MenuEntry, type MenuPosition } from './PickerMenu';
+
+const VARIANT_CLASSES = {
+  field: 'min-h-12 border-outline bg-card',
+  invalidField: 'min-h-12 border-negative bg-card',
+  filter: 'min-h-11 border-border bg-card',
+  scenarioFilter: 'min-h-11 border-scenario bg-scenario-tint',
+};
+
+export interface PickerProps<Value> extends SingleChoiceProps<Value> {
+  variant?: keyof typeof VARIANT_CLASSES;
+  icon?: IconName;
+  /** A last entry that does something other than choosing, such as "Manage accounts". */
+  action?: Pick<MenuEntry, 'label' | 'icon' | 'onPress'>;
+}
+
+export function Picker<Value>(props: PickerProps<Value>) {
+  const { label, options, value, onChange, variant = 'field', icon, action } = props;
+  const { t } = useTranslation();
+  const anchorRef = useRef<View>(null);
+  const [menuPosition, setMenuPosition] = useState<MenuPosition>();
+  const isHidden = useAreOverlaysHidden();
+  const selected = options.find((option) => option.value === value);
+  const selectedLabel = selected?.label ?? t('common.form.choose');
+  const isFilter = variant === 'filter' || variant === 'scenarioFilter';
+
+  function openMenu() {
+    Keyboard.dismiss();
+    anchorRef.current?.measureInWindow((_, top) =>
+      setMenuPosition(top > Dimensions.get('window').height / 2 ? 'top' : 'bottom'),
+    );
+  }
+
+  function closeMenu() {
+    setMenuPosition(undefined);
+  }
+
+  function listEntries(): MenuEntry[] {
+    const choices = options.map((option) => ({
+      ...option,
+      isSelected: option === selected,
+      onPress() {
+        closeMenu();
+        onChange(option.value);
+      },
+    }));
+    if (!action) return choices;
+    const runAction = () => {
+      closeMenu();
+      // The action may present a modal of its own.
+      setTimeout(action.onPress, MODAL_DISMISSAL_MS);
+    };
+    return [...choices, { ...action, onPress: runAction }];
+  }
+
+  return (
+    <View ref={anchorRef} collapsable={false}>
+      <Pressable
+        role="button"
+        aria-label={joinLabelParts([label, selectedLabel])}
+        aria-expanded={menuPosition !== undefined}
+        onPress={openMenu}
+        className={`flex-row items-center gap-2 rounded-control border px-3 active:opacity-70 ${VARIANT_CLASSES[variant]}`}
+      >
+        {icon && <Icon name={icon} size={18} />}
+        {selected?.color !== undefined && <ColorDot color={selected.color} />}
+        <Text
+          size={isFilter ? 14 : 16}
+          weight={isFilter ? 'medium' : 'regular'}
+          tone={selected ? 'primary' : 'secondary'}
+          numberOfLines={isFilter ? 1 : 2}
+          className="flex-1"
+        >
+          {selectedLabel}
+        </Text>
+        <Icon name="chevron-down" size={16} />
+      </Pressable>
+      {menuPosition && !isHidden && (
+        <PickerMenu
+          label={label}
+          entries={listEntries()}
+          position={menuPosition}
+          onClose={closeMenu}
+        />
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,96 @@
+import { useEffect, useMemo, useRef } from 'react';
+import { Pressable, StatusBar, StyleSheet } from 'react-native';
+import { Dropdown, type IDropdownRef } from 'react-native-element-dropdown';
+import { useThemeColors } from '../../theme/theme';
+import { ThemeScope } from '../../theme/ThemeScope';
+import { RADII, SHADOWS } from '../../theme/tokens';
+import { ColorDot } from '../ui/ColorDot';
+import { Icon } from '../ui/Icon';
+import type { Option } from '../ui/option';
+import { Text } from '../ui/Text';
+
+export interface MenuEntry extends Omit<Option<unknown>, 'value'> {
+  /** Undefined for an entry that is an action instead of a choice. */
+  isSelected?: boolean;
+  onPress(): void;
+}
+
+export type MenuPosition = 'top' | 'bottom';
+
+interface PickerMenuProps {
+  label: string;
+  entries: readonly MenuEntry[];
+  position: MenuPosition;
+  onClose(): void;
+}
+
+function MenuRow({ entry }: { entry: MenuEntry }) {
+  const { label, icon, color, isSelected, onPress } = entry;
+  const isAction = isSelected === undefined;
+  return (
+    <ThemeScope>
+      <Pressable
+        role={isAction ? 'button' : 'radio'}
+        aria-label={entry.accessibilityLabel ?? label}
+        aria-checked={isSelected}
+        onPress={onPress}
+        className={`min-h-12 flex-row items-center gap-2 border-border px-3 py-2 active:bg-inset ${isAction ? 'border-t' : ''} ${isSelected ? 'bg-positive-tint' : ''}`}
+      >
+        {color !== undefined && <ColorDot color={color} />}
+        {icon && <Icon name={icon} size={18} tone={isAction ? 'positive' : 'secondary'} />}
+        <Text
+          size={14}
+          weight={isSelected === false ? 'regular' : 'medium'}
+          tone={isAction ? 'positive' : 'primary'}
+          numberOfLines={3}
+          className="flex-1"
+        >
+          {label}
+        </Text>
+        {isSelected && <Icon name="checkmark" size={18} tone="positive" />}
+      </Pressable>
+    </ThemeScope>
+  );
+}
+
+/**
+ * A dropdown list that is open while it is mounted, anchored to its parent view. The library's own
+ * trigger and rows have no accessibility role, so `Picker` and `MenuRow` replace them.
+ */
+export function PickerMenu({ label, entries, position, onClose }: PickerMenuProps) {
+  const colors = useThemeColors();
+  const dropdownRef = useRef<IDropdownRef>(null);
+  useEffect(() => dropdownRef.current?.open(), []);
+  const data = useMemo(() => entries.map((entry, index) => ({ entry, index })), [entries]);
+
+  return (
+    <Dropdown
+      ref={dropdownRef}
+      data={data}
+      labelField="label"
+      valueField="index"
+      placeholder=""
+      dropdownPosition={position}
+      inverted={false}
+      autoScroll={false}
+      maxHeight={360}
+      renderRightIcon={() => null}
+      renderItem={({ entry }: { entry: MenuEntry }) => <MenuRow entry={entry} />}
+      onChange={({ entry }: { entry: MenuEntry }) => entry.onPress()}
+      onBlur={onClose}
+      flatListProps={{ role: 'radiogroup', accessibilityLabel: label, initialNumToRender: 16 }}
+      style={StyleSheet.absoluteFill}
+      containerStyle={{
+        ...SHADOWS.raised,
+        // The library adds Android's status bar to a position that already includes it.
+        top: -(StatusBar.currentHeight ?? 0),
+        overflow: 'hidden',
+        marginVertical: 4,
+        borderWidth: 1,
+        borderRadius: RADII.control,
+        borderColor: colors.border,
+        backgroundColor: colors.card,
+      }}
+    />
+  );
+}

@@ -1,0 +1,64 @@
+import { View } from 'react-native';
+import { useThemeColors } from '../../theme/theme';
+import type { Tone } from '../../theme/tokens';
+import { Card } from './Card';
+import { FittedText } from './FittedText';
+import type { IconName } from './Icon';
+import { IconCircle } from './IconCircle';
+import { PressableCard } from './PressableCard';
+import { joinLabelParts, RowContainer } from './RowContainer';
+import { Text, type TextTone } from './Text';
+
+export interface FigureTileProps {
+  icon: IconName;
+  tone: Tone;
+  label: string;
+  value: string;
+  valueTone?: TextTone;
+  /** Small lines under the value. */
+  captions?: readonly string[];
+  onPress?(): void;
+}
+
+/** One cell of a `TileGrid`. */
+export function FigureTile(props: FigureTileProps) {
+  const { icon, tone, label, value, valueTone, captions = [], onPress } = props;
+  const colors = useThemeColors();
+  const labelParts = [label, value, ...captions];
+  const content = (
+    <View className="grow rounded-card border-l-4 p-3" style={{ borderLeftColor: colors[tone] }}>
+      <View className="mb-1 flex-row items-center gap-2">
+        <IconCircle icon={icon} tone={tone} size={36} />
+        <Text size={12} weight="medium" tone="secondary" className="flex-1">
+          {label}
+        </Text>
+      </View>
+      <FittedText capacity={12} size={20} weight="bold" tone={valueTone}>
+        {value}
+      </FittedText>
+      {captions.map((caption, index) => (
+        <Text key={index} size={12} tone="secondary" numberOfLines={3}>
+          {caption}
+        </Text>
+      ))}
+    </View>
+  );
+
+  if (!onPress) {
+    return (
+      <RowContainer labelParts={labelParts} className="grow">
+        <Card className="grow">{content}</Card>
+      </RowContainer>
+    );
+  }
+  return (
+    <PressableCard
+      accessibilityLabel={joinLabelParts(labelParts)}
+      onPress={onPress}
+      className=""
+      fillsHeight
+    >
+      {content}
+    </PressableCard>
+  );
+}

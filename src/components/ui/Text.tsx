@@ -1,0 +1,53 @@
+import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import { MAX_FONT_SCALE } from '../../theme/tokens';
+
+const SIZE_CLASSES = {
+  11: 'text-11',
+  12: 'text-12',
+  13: 'text-13',
+  14: 'text-14',
+  16: 'text-16',
+  18: 'text-18',
+  20: 'text-20',
+  24: 'text-24',
+  30: 'text-30',
+  36: 'text-36',
+};
+
+const WEIGHT_CLASSES = { regular: 'font-regular', medium: 'font-medium', bold: 'font-bold' };
+
+const TONE_CLASSES = {
+  primary: 'text-primary',
+  secondary: 'text-secondary',
+  inverse: 'text-white',
+  positive: 'text-positive-text',
+  negative: 'text-negative-text',
+  transfer: 'text-transfer-text',
+  warning: 'text-warning-text',
+  scenario: 'text-scenario-text',
+  neutral: 'text-neutral-text',
+};
+
+export type TextTone = keyof typeof TONE_CLASSES;
+
+export interface TextProps extends NativeTextProps {
+  size?: keyof typeof SIZE_CLASSES;
+  weight?: keyof typeof WEIGHT_CLASSES;
+  tone?: TextTone;
+}
+
+export function Text({
+  size = 16,
+  weight = 'regular',
+  tone = 'primary',
+  className = '',
+  ...props
+}: TextProps) {
+  return (
+    <NativeText
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      className={`${SIZE_CLASSES[size]} ${WEIGHT_CLASSES[weight]} ${TONE_CLASSES[tone]} ${className}`}
+      {...props}
+    />
+  );
+}
