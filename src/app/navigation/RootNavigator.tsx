@@ -1,0 +1,21 @@
+import { NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { AccountEditorScreen } from '../../screens/accounts/AccountEditorScreen';
+import { AccountsScreen } from '../../screens/accounts/AccountsScreen';
+import type { StackRoutes } from '../../screens/routes';
+import { MainTabs } from './MainTabs';
+import { useNavigationTheme } from './useNavigationTheme';
+
+const Stack = createNativeStackNavigator<StackRoutes>();
+
+export function RootNavigator() {
+  return (
+    <NavigationContainer theme={useNavigationTheme()} documentTitle={{ enabled: false }}>
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        <Stack.Screen name="Tabs" component={MainTabs} />
+        <Stack.Screen name="Accounts" component={AccountsScreen} />
+        <Stack.Screen name="AccountEditor" component={AccountEditorScreen} />
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,17 @@
+import type { ReactNode } from 'react';
+import { StatusBar, useColorScheme } from 'react-native';
+import { useAppSelector } from '../../state/hooks';
+import { ColorSchemeContext } from '../../theme/theme';
+import { ThemeScope } from '../../theme/ThemeScope';
+
+export function AppearanceProvider({ children }: { children: ReactNode }) {
+  const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
+  const choice = useAppSelector((state) => state.preferences.theme);
+  const scheme = choice === 'system' ? systemScheme : choice;
+  return (
+    <ColorSchemeContext value={scheme}>
+      <StatusBar barStyle={scheme === 'dark' ? 'light-content' : 'dark-content'} />
+      <ThemeScope className="flex-1 bg-page">{children}</ThemeScope>
+    </ColorSchemeContext>
+  );
+}

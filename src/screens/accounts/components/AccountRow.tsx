@@ -1,0 +1,30 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { getBalanceTone } from '../../../components/ui/amountTones';
+import type { IconCircleProps } from '../../../components/ui/IconCircle';
+import { ListRow } from '../../../components/ui/ListRow';
+import type { Account } from '../../../domain/records';
+import { useFormat } from '../../../i18n/format';
+
+const ACCOUNT_STYLES: Record<Account['type'], IconCircleProps> = {
+  current: { icon: 'wallet-outline', tone: 'positive' },
+  savings: { icon: 'umbrella-outline', tone: 'transfer' },
+  credit: { icon: 'card-outline', tone: 'warning' },
+  cash: { icon: 'cash-outline', tone: 'scenario' },
+};
+
+export function AccountRow({ account }: { account: Account }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <ListRow
+      {...ACCOUNT_STYLES[account.type]}
+      title={account.name}
+      subtitle={t(`accounts.types.${account.type}`)}
+      value={useFormat().formatMoney(account.balance)}
+      valueTone={getBalanceTone(account.balance)}
+      valueCaption={t('accounts.asOf', { date: account.balanceDate })}
+      onPress={() => navigation.navigate('AccountEditor', { accountId: account.id })}
+    />
+  );
+}

@@ -1,0 +1,46 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { Item } from '../domain/records';
+
+export type TabRoutes = {
+  Forecast: undefined;
+  Calendar: undefined;
+  Items: undefined;
+  Budgets: undefined;
+  Debts: undefined;
+};
+
+/** An editor without a record id creates a record. */
+export type StackRoutes = {
+  Tabs: NavigatorScreenParams<TabRoutes> | undefined;
+  Settings: undefined;
+  Import: undefined;
+  AppLock: undefined;
+  Accounts: undefined;
+  AccountEditor: { accountId?: string };
+  ItemEditor: { itemId?: string; initialFields?: Partial<Item> };
+  Categories: undefined;
+  BudgetEditor: { budgetId?: string };
+  BudgetDetail: { budgetId: string };
+  Spending: undefined;
+  Scenarios: undefined;
+  ScenarioEditor: { scenarioId: string };
+  DebtEditor: { debtId?: string };
+  DebtDetail: { debtId: string };
+  DebtEventEditor: { debtId: string; eventId?: string; scenarioId?: string };
+  CanIAfford: undefined;
+  PayoffPlan: undefined;
+};
+
+export type ScreenProps<Route extends keyof StackRoutes> = NativeStackScreenProps<
+  StackRoutes,
+  Route
+>;
+
+/* eslint-disable @typescript-eslint/no-namespace, @typescript-eslint/no-empty-object-type --
+   React Navigation types `useNavigation` through this declaration. */
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList extends StackRoutes {}
+  }
+}
