@@ -1,3 +1,4 @@
+import { MAX_TEXT_LENGTH } from '../../domain/validation/fieldRules';
 import { MAX_COLUMN_COUNT } from '../refusal';
 import { findClosingQuote, skipPadding } from './quotes';
 
@@ -6,6 +7,11 @@ export interface SplitRow {
   cells: string[];
   /** The first cell that opens a quote and does not close it. */
   unclosedCellIndex?: number;
+}
+
+function unescapeQuotes(content: string): string {
+  // More pieces than this make a cell too long, and its file is refused, so the rest is not needed.
+  return content.includes('"') ? content.split('""', MAX_TEXT_LENGTH + 2).join('"') : content;
 }
 
 export function splitCells(rowText: string, delimiter: string): SplitRow {
@@ -20,8 +26,7 @@ export function splitCells(rowText: string, delimiter: string): SplitRow {
     const delimiterIndex = rowText.indexOf(delimiter, Math.max(start, closingIndex));
     cellEnd = delimiterIndex < 0 ? rowText.length : delimiterIndex;
     if (closingIndex >= 0) {
-      const content = rowText.slice(start + 1, closingIndex);
-      cells.push(content.includes('"') ? content.split('""').join('"') : content);
+      cells.push(unescapeQuotes(rowText.slice(start + 1, closingIndex)));
     } else {
       // Typed text such as `"Big" shop` is taken literally.
       const content = rowText.slice(start, cellEnd);
