@@ -4,10 +4,10 @@ import { createDeviceStore } from '../device/store/deviceStore';
 import { App } from '../src/app/App';
 import { readToday } from '../src/services/clock';
 import type { Services } from '../src/services/services';
-import { browserFiles } from './browserFiles';
 import { buildDemoPlan } from './demo/demoPlan';
 import { seedStore } from './seedStore';
 import { datePicker } from './standIns/datePicker';
+import { browserFiles } from './standIns/files';
 import { Gradient } from './standIns/Gradient';
 
 export async function startApp(): Promise<void> {

@@ -1,4 +1,13 @@
 export const csv = {
+  export: {
+    title: 'Export your plan',
+    message:
+      'One CSV file holds everything, to keep as a backup or edit in a spreadsheet. Anyone who has the file can read it.',
+    save: 'Save as a file',
+    share: 'Share',
+    done: { saveFile: 'Export saved', shareFile: 'Export shared' },
+    failed: 'Could not export. Try again, or choose another place.',
+  },
   refusal: {
     unreadable: 'This file could not be opened. If it is in cloud storage, download it first.',
     notUtf8: 'This file is not UTF-8 text. Save the file as CSV UTF-8, then try again.',

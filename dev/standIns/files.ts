@@ -1,5 +1,5 @@
-import type { Files, TextFile } from '../src/services/files';
-import { decodeUtf8 } from './decodeUtf8';
+import type { Files, TextFile } from '../../src/services/files';
+import { decodeUtf8 } from '../decodeUtf8';
 
 function chooseFile(): Promise<File | undefined> {
   return new Promise((resolve) => {

@@ -1,0 +1,50 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Dialog } from '../../components/overlays/Dialog';
+import { MODAL_DISMISSAL_MS } from '../../components/overlays/OverlayProvider';
+import { showToast } from '../../components/overlays/toast';
+import { exportCsv, type ExportMethod, type ExportOutcome } from '../../state/exportCsv';
+import { useAppDispatch } from '../../state/hooks';
+
+/** Asks where the export should go, runs it, reports it in a toast, and then calls `onClose`. */
+export function ExportDialog({ onClose }: { onClose(outcome: ExportOutcome): void }) {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const [isExporting, setIsExporting] = useState(false);
+
+  async function runExport(method: ExportMethod) {
+    const outcome = await dispatch(exportCsv(method));
+    if (outcome === 'exported') showToast({ message: t(`csv.export.done.${method}`) });
+    if (outcome === 'failed') showToast({ message: t('csv.export.failed'), isError: true });
+    onClose(outcome);
+  }
+
+  function startExport(method: ExportMethod) {
+    // The share sheet and the document dialog are modals too, so this one closes first.
+    setIsExporting(true);
+    setTimeout(() => void runExport(method), MODAL_DISMISSAL_MS);
+  }
+
+  if (isExporting) return null;
+  return (
+    <Dialog
+      icon="share-outline"
+      title={t('csv.export.title')}
+      message={t('csv.export.message')}
+      actions={[
+        {
+          label: t('csv.export.save'),
+          icon: 'folder-open-outline',
+          onPress: () => startExport('saveFile'),
+        },
+        {
+          label: t('csv.export.share'),
+          icon: 'share-social-outline',
+          variant: 'tonal',
+          onPress: () => startExport('shareFile'),
+        },
+      ]}
+      onCancel={() => onClose('cancelled')}
+    />
+  );
+}
