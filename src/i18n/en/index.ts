@@ -1,4 +1,5 @@
 export { accounts } from './accounts';
+export { categories } from './categories';
 export { common } from './common';
 export { csv } from './csv';
 export { debtSummaries } from './debtSummaries';
