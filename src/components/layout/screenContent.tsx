@@ -1,4 +1,4 @@
-import { createContext, useContext, useMemo, type ReactNode } from 'react';
+import { createContext, useContext, useMemo, type ReactNode, type Ref } from 'react';
 import { FlatList, ScrollView, type FlatListProps } from 'react-native';
 
 const PAGE_GUTTER = 16;
@@ -24,7 +24,7 @@ export function ScreenScroll({ children }: { children: ReactNode }) {
 }
 
 /** The virtualised body of a screen, with the page gutter and an 8-point gap between rows. */
-export function ScreenList<Row>(props: FlatListProps<Row>) {
+export function ScreenList<Row>(props: FlatListProps<Row> & { ref?: Ref<FlatList<Row>> }) {
   return (
     <FlatList
       keyboardShouldPersistTaps="handled"

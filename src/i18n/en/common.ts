@@ -34,6 +34,15 @@ export const common = {
   flow: { income: 'Income', expense: 'Expense', transfer: 'Transfer' },
   budget: 'Budget',
   debt: 'Debt',
+  horizons: {
+    '1W': '1 week',
+    '1M': '1 month',
+    '3M': '3 months',
+    '6M': '6 months',
+    '1Y': '1 year',
+    '2Y': '2 years',
+    '5Y': '5 years',
+  },
   tabs: {
     Forecast: 'Forecast',
     Calendar: 'Calendar',
