@@ -4,3 +4,4 @@ export { common } from './common';
 export { csv } from './csv';
 export { debtSummaries } from './debtSummaries';
 export { validation } from './validation';
+export { chart } from './chart';

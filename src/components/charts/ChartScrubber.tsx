@@ -1,0 +1,120 @@
+import { View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+import Animated, {
+  useAnimatedStyle,
+  useSharedValue,
+  type SharedValue,
+} from 'react-native-reanimated';
+import { getWeekday, type Day } from '../../domain/day';
+import { useFormat } from '../../i18n/format';
+import type { Tone } from '../../theme/tokens';
+import { listAllSeries, type ChartData } from './chartData';
+import { ChartDot } from './ChartDot';
+import { estimateTextWidth, type ChartLayout } from './chartLayout';
+import { getCenteredLeft, getDayX, getValueY } from './plot';
+import { ScrubTooltip, TOOLTIP_TEXT_SIZE } from './ScrubTooltip';
+import { useScrubGesture } from './useScrubGesture';
+
+/** The width of the tooltip without its column of values. */
+const TOOLTIP_BASE_WIDTH = 96;
+const NO_VALUE_TEXT = '–';
+
+type DotPosition = { x: number; y: number } | null;
+
+interface ScrubDotProps {
+  positions: SharedValue<DotPosition[]>;
+  index: number;
+  tone: Tone;
+}
+
+function ScrubDot({ positions, index, tone }: ScrubDotProps) {
+  const style = useAnimatedStyle(() => {
+    const position = positions.get()[index];
+    return {
+      position: 'absolute',
+      opacity: position ? 1 : 0,
+      transform: [{ translateX: position?.x ?? 0 }, { translateY: position?.y ?? 0 }],
+    };
+  });
+  return (
+    <Animated.View style={style}>
+      <ChartDot tone={tone} />
+    </Animated.View>
+  );
+}
+
+interface ChartScrubberProps {
+  data: ChartData;
+  layout: ChartLayout;
+  onSelectDay?(day: Day): void;
+}
+
+/**
+ * The touch layer of a chart. Scrubbing renders nothing: the crosshair moves on the UI thread,
+ * and the JavaScript thread, which has the formatters, writes each day's texts to shared values.
+ */
+export function ChartScrubber({ data, layout, onSelectDay }: ChartScrubberProps) {
+  const { plot, width, height, canvasHeight, labelScale } = layout;
+  const { formatMoney, formatFullDay, formatShortWeekday } = useFormat();
+  const allSeries = listAllSeries(data);
+  const texts = useSharedValue<string[]>([]);
+  const dotPositions = useSharedValue<DotPosition[]>([]);
+
+  function showReadout(day: Day) {
+    const amounts = allSeries.map(({ start, values }) => values[day - start]);
+    const x = getDayX(plot, day);
+    texts.set([
+      `${formatShortWeekday(getWeekday(day))} ${formatFullDay(day)}`,
+      ...amounts.map((amount) => (amount === undefined ? NO_VALUE_TEXT : formatMoney(amount))),
+    ]);
+    dotPositions.set(
+      amounts.map((amount) => (amount === undefined ? null : { x, y: getValueY(plot, amount) })),
+    );
+  }
+
+  const { gesture, scrubbedDay } = useScrubGesture(plot, {
+    onScrubDay: showReadout,
+    onTapDay: (day) => onSelectDay?.(day),
+  });
+
+  const widestValue = formatMoney(-Math.max(plot.extent.max, -plot.extent.min));
+  const valueWidth = estimateTextWidth(widestValue, TOOLTIP_TEXT_SIZE * labelScale);
+  const tooltipWidth = TOOLTIP_BASE_WIDTH * labelScale + valueWidth;
+  const overlayStyle = useAnimatedStyle(() => ({
+    height,
+    opacity: scrubbedDay.get() === null ? 0 : 1,
+  }));
+  const crosshairStyle = useAnimatedStyle(() => ({
+    position: 'absolute',
+    transform: [{ translateX: getDayX(plot, scrubbedDay.get() ?? plot.range.first) }],
+  }));
+  const tooltipStyle = useAnimatedStyle(() => {
+    const x = getDayX(plot, scrubbedDay.get() ?? plot.range.first);
+    return { transform: [{ translateX: getCenteredLeft(x, tooltipWidth, width) }] };
+  });
+
+  return (
+    <GestureDetector gesture={gesture} touchAction="pan-y">
+      <View collapsable={false} pointerEvents="box-only" style={{ height }}>
+        <Animated.View testID="chart-readout" style={overlayStyle}>
+          <Animated.View style={crosshairStyle}>
+            <View className="w-px bg-secondary" style={{ height: canvasHeight }} />
+          </Animated.View>
+          {data.series.map(({ tone }, index) => (
+            <ScrubDot key={index} positions={dotPositions} index={index} tone={tone} />
+          ))}
+          <Animated.View
+            style={[{ position: 'absolute', bottom: height, width: tooltipWidth }, tooltipStyle]}
+          >
+            <ScrubTooltip
+              series={allSeries}
+              texts={texts}
+              valueWidth={valueWidth}
+              labelScale={labelScale}
+            />
+          </Animated.View>
+        </Animated.View>
+      </View>
+    </GestureDetector>
+  );
+}

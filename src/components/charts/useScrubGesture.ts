@@ -1,0 +1,48 @@
+import { useCompetingGestures, usePanGesture, useTapGesture } from 'react-native-gesture-handler';
+import { useSharedValue } from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
+import type { Day } from '../../domain/day';
+import { getDayAtX, type Plot } from './plot';
+
+const DRAG_THRESHOLD = 8;
+const LONG_PRESS_MS = 350;
+
+interface ScrubCallbacks {
+  /** Called on the JavaScript thread each time that the day under the finger changes. */
+  onScrubDay(day: Day): void;
+  onTapDay(day: Day): void;
+}
+
+/**
+ * Scrubs after a horizontal drag or a long press, and leaves a vertical drag to the scroll view.
+ * `scrubbedDay` is null while no finger is scrubbing.
+ */
+export function useScrubGesture(plot: Plot, { onScrubDay, onTapDay }: ScrubCallbacks) {
+  const scrubbedDay = useSharedValue<Day | null>(null);
+
+  const updateScrub = ({ x }: { x: number }) => {
+    'worklet';
+    const day = getDayAtX(plot, x);
+    if (day === scrubbedDay.get()) return;
+    scrubbedDay.set(day);
+    scheduleOnRN(onScrubDay, day);
+  };
+  const endScrub = () => {
+    'worklet';
+    scrubbedDay.set(null);
+  };
+  const reportTap = ({ x }: { x: number }) => {
+    'worklet';
+    scheduleOnRN(onTapDay, getDayAtX(plot, x));
+  };
+
+  const callbacks = { onActivate: updateScrub, onUpdate: updateScrub, onDeactivate: endScrub };
+  const drag = usePanGesture({
+    ...callbacks,
+    activeOffsetX: [-DRAG_THRESHOLD, DRAG_THRESHOLD],
+    failOffsetY: [-DRAG_THRESHOLD, DRAG_THRESHOLD],
+  });
+  const longPress = usePanGesture({ ...callbacks, activateAfterLongPress: LONG_PRESS_MS });
+  const tap = useTapGesture({ maxDistance: DRAG_THRESHOLD, onActivate: reportTap });
+  return { gesture: useCompetingGestures(drag, longPress, tap), scrubbedDay };
+}

@@ -1,0 +1,1 @@
+export const chart = { failed: 'The chart could not be drawn' } as const;
