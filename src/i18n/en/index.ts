@@ -5,3 +5,4 @@ export { csv } from './csv';
 export { debtSummaries } from './debtSummaries';
 export { validation } from './validation';
 export { chart } from './chart';
+export { posting } from './posting';
