@@ -83,6 +83,11 @@ export function addDays(day: Day, dayCount: number): Day {
   return (day + dayCount) as Day;
 }
 
+/** Returns the first day of the week of `day`. `weekStart` is 0 for Sunday to 6 for Saturday. */
+export function getWeekStart(day: Day, weekStart: number): Day {
+  return addDays(day, -((getWeekday(day) - weekStart + 7) % 7));
+}
+
 /** Adds calendar months, clamping to the length of the resulting month. */
 export function addMonths(day: Day, monthCount: number): Day {
   return getDayInMonth(getMonthIndex(day) + monthCount, getDayOfMonth(day));

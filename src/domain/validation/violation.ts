@@ -18,6 +18,8 @@ export type ViolationReason =
   | 'highBelowExpected'
   | 'endBeforeStart'
   | 'transferToSelf'
+  | 'futureDate'
+  | 'duplicateName'
   | 'conflictingField'
   | 'missingPartner'
   | 'duplicateId'

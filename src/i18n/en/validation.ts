@@ -20,6 +20,8 @@ export const validation = {
   highBelowExpected: 'High cannot be less than the expected amount',
   endBeforeStart: 'This cannot be before the start date',
   transferToSelf: 'Choose two different accounts',
+  futureDate: 'This cannot be later than today',
+  duplicateName: 'This name is already in use',
   conflictingField: 'This does not go with {{otherField}}',
   missingPartner: 'This needs filling in too',
   duplicateId: 'Another record has the same id',
