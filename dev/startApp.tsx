@@ -1,21 +1,25 @@
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import { createRoot } from 'react-dom/client';
+import { systemClock } from '../device/clock';
 import { createDeviceStore } from '../device/store/deviceStore';
 import { App } from '../src/app/App';
 import { readToday } from '../src/services/clock';
 import type { Services } from '../src/services/services';
+import { seedDemoLock } from './demo/demoLock';
 import { buildDemoPlan } from './demo/demoPlan';
 import { seedStore } from './seedStore';
+import { createBrowserSecrets } from './standIns/browserSecrets';
 import { datePicker } from './standIns/datePicker';
 import { browserFiles } from './standIns/files';
 import { Gradient } from './standIns/Gradient';
 
 export async function startApp(): Promise<void> {
   const query = new URLSearchParams(location.search);
-  const storageName = query.has('demo') ? 'tideline-demo' : 'tideline';
+  const storageName = ['tideline', ...['demo', 'lock'].filter((flag) => query.has(flag))].join('-');
   const services: Services = {
     store: createDeviceStore(createAsyncStorage(storageName)),
-    clock: { getTime: () => Date.now() },
+    secrets: createBrowserSecrets(storageName),
+    clock: systemClock,
     locale: new Intl.NumberFormat().resolvedOptions().locale,
     files: browserFiles,
     Gradient,
@@ -24,6 +28,7 @@ export async function startApp(): Promise<void> {
 
   const seedPlan = query.has('demo') ? buildDemoPlan(readToday(services.clock)) : window.seedPlan;
   if (seedPlan) await seedStore(services.store, seedPlan);
+  if (query.has('demo') && query.has('lock')) await seedDemoLock(services.secrets);
 
   createRoot(document.getElementById('root') as HTMLElement).render(<App services={services} />);
 }

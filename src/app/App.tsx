@@ -1,19 +1,21 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider as ReduxProvider } from 'react-redux';
-import { OverlayProvider } from '../components/overlays/OverlayProvider';
 import { ToastHost } from '../components/overlays/ToastHost';
 import { ServicesContext, type Services } from '../services/services';
+import { loadData } from '../state/persistence/loadData';
 import { createAppStore } from '../state/store';
-import { RootNavigator } from './navigation/RootNavigator';
+import { LockGate } from './LockGate';
 import { AppearanceProvider } from './providers/AppearanceProvider';
 import { LocaleProvider } from './providers/LocaleProvider';
+import { SaveFailureFrame } from './SaveFailureFrame';
 import { StorageGate } from './StorageGate';
 import { useTodayUpdates } from './useTodayUpdates';
 
 export function App({ services }: { services: Services }) {
   const [store] = useState(() => createAppStore(services));
+  useEffect(() => void store.dispatch(loadData()), [store]);
   useTodayUpdates(store, services.clock);
 
   return (
@@ -23,12 +25,12 @@ export function App({ services }: { services: Services }) {
           <SafeAreaProvider initialMetrics={initialWindowMetrics}>
             <LocaleProvider>
               <AppearanceProvider>
-                <OverlayProvider isHidden={false}>
-                  <StorageGate>
-                    <RootNavigator />
-                  </StorageGate>
-                  <ToastHost />
-                </OverlayProvider>
+                <LockGate>
+                  <SaveFailureFrame>
+                    <StorageGate />
+                    <ToastHost />
+                  </SaveFailureFrame>
+                </LockGate>
               </AppearanceProvider>
             </LocaleProvider>
           </SafeAreaProvider>

@@ -2,11 +2,13 @@ import { createContext, useContext, type ComponentType } from 'react';
 import type { Clock } from './clock';
 import type { Files } from './files';
 import type { DatePickerService, GradientProps } from './platformViews';
+import type { Secrets } from './secrets';
 import type { Store } from './store';
 
 /** Everything that differs by platform. Each entry point passes its own implementations. */
 export interface Services {
   store: Store;
+  secrets: Secrets;
   clock: Clock;
   files: Files;
   /** The BCP 47 tag whose region conventions format money and dates, such as "en-GB". */

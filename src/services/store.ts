@@ -16,11 +16,13 @@ export interface Store {
   /** Rejects if the storage cannot be read. */
   load(): Promise<LoadResult>;
   /**
-   * Stages one collection. The saves of one tick commit atomically, and settle together. Rejects
-   * until `load` has resolved, and after `newerVersion`. After `corrupt`, the first commit sets the
-   * corrupt data aside and starts from DEFAULT_STORED_DATA.
+   * Stages one collection. The saves of one tick commit atomically, and settle together. The
+   * collections of a failed commit stay staged, so the next save of any collection retries them.
+   *
+   * Rejects until `load` has resolved, and after `newerVersion`. After `corrupt`, the first commit
+   * quarantines the corrupt data and starts from DEFAULT_STORED_DATA.
    */
   save<Name extends keyof StoredData>(collection: Name, records: StoredData[Name]): Promise<void>;
-  /** Atomically deletes all data, including any that was set aside. */
+  /** Atomically deletes all data, including quarantined data. */
   clear(): Promise<void>;
 }

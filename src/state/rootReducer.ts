@@ -1,5 +1,6 @@
 import { combineReducers, type ThunkAction, type UnknownAction } from '@reduxjs/toolkit';
 import type { Services } from '../services/services';
+import { lockSlice } from './slices/lockSlice';
 import { planReducer } from './slices/planSlice';
 import { preferencesSlice } from './slices/preferencesSlice';
 import { storageSlice } from './slices/storageSlice';
@@ -7,6 +8,7 @@ import { todaySlice } from './slices/todaySlice';
 import { viewSlice } from './slices/viewSlice';
 
 export const rootReducer = combineReducers({
+  lock: lockSlice.reducer,
   plan: planReducer,
   preferences: preferencesSlice.reducer,
   storage: storageSlice.reducer,

@@ -1,7 +1,7 @@
 import { configureStore } from '@reduxjs/toolkit';
 import { readToday } from '../services/clock';
 import type { Services } from '../services/services';
-import { createSaveMiddleware } from './persistence/saveMiddleware';
+import { saveMiddleware } from './persistence/saveMiddleware';
 import { rootReducer } from './rootReducer';
 
 export function createAppStore(services: Services) {
@@ -15,7 +15,7 @@ export function createAppStore(services: Services) {
         // Both development checks walk the whole plan on every action.
         immutableCheck: false,
         serializableCheck: false,
-      }).concat(createSaveMiddleware(services.store)),
+      }).concat(saveMiddleware),
   });
 }
 

@@ -4,13 +4,15 @@ import { App } from '../../src/app/App';
 import { toLocalDate } from '../../src/domain/day';
 import { TODAY } from '../builders';
 import { createMemoryFiles } from '../memoryFiles';
+import { createMemorySecrets } from '../memorySecrets';
 import { createMemoryStore } from '../memoryStore';
 
 /** Renders the whole app on TODAY with `plan` stored, and returns the services that it was given. */
 export async function renderApp({ plan = undefined, ...overrides } = {}) {
   const services = {
     store: createMemoryStore(plan),
-    clock: { getTime: () => toLocalDate(TODAY).getTime() },
+    secrets: createMemorySecrets(),
+    clock: { getTime: () => toLocalDate(TODAY).getTime(), getMonotonicTime: () => 0 },
     files: createMemoryFiles(),
     locale: 'en-GB',
     Gradient: View,

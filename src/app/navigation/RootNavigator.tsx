@@ -2,17 +2,25 @@ import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { AccountEditorScreen } from '../../screens/accounts/AccountEditorScreen';
 import { AccountsScreen } from '../../screens/accounts/AccountsScreen';
+import { AppLockScreen } from '../../screens/lock/AppLockScreen';
 import type { StackRoutes } from '../../screens/routes';
 import { MainTabs } from './MainTabs';
 import { useNavigationTheme } from './useNavigationTheme';
 
 const Stack = createNativeStackNavigator<StackRoutes>();
 
-export function RootNavigator() {
+const IMPORT_STATE = { routes: [{ name: 'Tabs' }, { name: 'Import' }] };
+
+export function RootNavigator({ startsOnImport }: { startsOnImport: boolean }) {
   return (
-    <NavigationContainer theme={useNavigationTheme()} documentTitle={{ enabled: false }}>
+    <NavigationContainer
+      initialState={startsOnImport ? IMPORT_STATE : undefined}
+      theme={useNavigationTheme()}
+      documentTitle={{ enabled: false }}
+    >
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         <Stack.Screen name="Tabs" component={MainTabs} />
+        <Stack.Screen name="AppLock" component={AppLockScreen} />
         <Stack.Screen name="Accounts" component={AccountsScreen} />
         <Stack.Screen name="AccountEditor" component={AccountEditorScreen} />
       </Stack.Navigator>

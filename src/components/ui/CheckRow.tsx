@@ -15,6 +15,7 @@ interface CheckRowProps {
   valueTone?: TextTone;
   role?: keyof typeof ICONS;
   isChecked: boolean;
+  isDisabled?: boolean;
   onPress(): void;
 }
 
@@ -25,8 +26,9 @@ export function CheckRow(props: CheckRowProps) {
       role={role}
       aria-label={joinLabelParts([title, subtitle, value])}
       aria-checked={isChecked}
+      disabled={props.isDisabled}
       onPress={() => onPress()}
-      className="min-h-11 flex-row items-center gap-3 active:opacity-70"
+      className={`min-h-11 flex-row items-center gap-3 active:opacity-70 ${props.isDisabled ? 'opacity-60' : ''}`}
     >
       <Icon
         name={ICONS[role][isChecked ? 'checked' : 'unchecked']}

@@ -3,6 +3,8 @@ export { categories } from './categories';
 export { common } from './common';
 export { csv } from './csv';
 export { debtSummaries } from './debtSummaries';
+export { lock } from './lock';
+export { storage } from './storage';
 export { validation } from './validation';
 export { chart } from './chart';
 export { posting } from './posting';

@@ -1,30 +1,17 @@
 import type { Middleware } from '@reduxjs/toolkit';
-import type { Store, StoredData } from '../../services/store';
-import type { RootState } from '../rootReducer';
-import { dataLoaded, saveSettled } from '../slices/storageSlice';
+import type { AppThunk, RootState } from '../rootReducer';
+import { dataLoaded } from '../slices/storageSlice';
+import { saveChangesSince } from './saveData';
 
-function selectStoredData({ plan, preferences }: RootState): StoredData {
-  return { ...plan, preferences };
-}
+type AppDispatch = Parameters<AppThunk>[0];
 
-/** Saves the collections that an action changed, in one tick and therefore in one commit. */
-export function createSaveMiddleware(store: Store): Middleware<object, RootState> {
-  return ({ getState, dispatch }) =>
-    (next) =>
-    (action) => {
-      const before = selectStoredData(getState());
-      const result = next(action);
-      if (dataLoaded.match(action) || getState().storage.status !== 'ready') return result;
-      const after = selectStoredData(getState());
-      const saves = (Object.keys(after) as (keyof StoredData)[])
-        .filter((collection) => after[collection] !== before[collection])
-        .map((collection) => store.save(collection, after[collection]));
-      if (saves.length > 0) {
-        Promise.all(saves).then(
-          () => dispatch(saveSettled({ hasFailed: false })),
-          () => dispatch(saveSettled({ hasFailed: true })),
-        );
-      }
-      return result;
-    };
-}
+/** Starts saving whatever an action changed, with no debounce. */
+export const saveMiddleware: Middleware<object, RootState, AppDispatch> =
+  ({ getState, dispatch }) =>
+  (next) =>
+  (action) => {
+    const previousState = getState();
+    const result = next(action);
+    if (!dataLoaded.match(action)) dispatch(saveChangesSince(previousState));
+    return result;
+  };

@@ -25,8 +25,9 @@ export const viewSlice = createSlice({
       ...state,
       ...action.payload,
     }),
+    viewReset: () => initialState,
   },
   extraReducers: (builder) => builder.addCase(dataLoaded, () => initialState),
 });
 
-export const { viewChanged } = viewSlice.actions;
+export const { viewChanged, viewReset } = viewSlice.actions;

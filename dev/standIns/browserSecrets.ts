@@ -4,7 +4,7 @@ import {
   type BiometricResult,
   type SecretName,
   type Secrets,
-} from '../src/services/secrets';
+} from '../../src/services/secrets';
 
 async function showPrompt({ title }: BiometricPrompt): Promise<BiometricResult> {
   return window.confirm(`${title}\n\nOK simulates a recognised face.`) ? 'success' : 'failure';

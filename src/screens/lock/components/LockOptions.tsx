@@ -1,0 +1,77 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { ScreenScroll } from '../../../components/layout/screenContent';
+import { Card } from '../../../components/ui/Card';
+import { CheckRow } from '../../../components/ui/CheckRow';
+import { Notice } from '../../../components/ui/Notice';
+import { Text } from '../../../components/ui/Text';
+import { ValueRow } from '../../../components/ui/ValueRow';
+import { useAppSelector } from '../../../state/hooks';
+import { selectLockMode } from '../../../state/selectors/lockSelectors';
+import { LOCK_MODES, type LockMode } from '../../../state/slices/lockSlice';
+import type { Biometry } from '../hooks/useBiometry';
+import type { LockRequest } from './LockChangeSteps';
+
+interface LockOptionsProps {
+  biometry: Biometry;
+  onRequest(request: LockRequest): void;
+}
+
+export function LockOptions({ biometry, onRequest }: LockOptionsProps) {
+  const { t } = useTranslation();
+  const currentMode = useAppSelector(selectLockMode);
+
+  function renderMode(mode: LockMode) {
+    const isDisabled = mode === 'biometric' && !biometry.isAvailable;
+    return (
+      <CheckRow
+        key={mode}
+        role="radio"
+        title={
+          mode === 'biometric' ? t(`lock.biometry.${biometry.type}.name`) : t(`lock.modes.${mode}`)
+        }
+        subtitle={
+          isDisabled ? t('lock.settings.biometricUnavailable') : t(`lock.settings.hints.${mode}`)
+        }
+        isChecked={mode === currentMode}
+        isDisabled={isDisabled}
+        onPress={() => mode !== currentMode && onRequest(mode)}
+      />
+    );
+  }
+
+  return (
+    <ScreenScroll>
+      <Card title={t('lock.settings.heading')}>
+        <Text size={14} tone="secondary" className="-mt-2">
+          {t('lock.settings.explanation')}
+        </Text>
+        <View role="radiogroup" aria-label={t('lock.title')} className="gap-3">
+          {LOCK_MODES.map(renderMode)}
+        </View>
+      </Card>
+      {currentMode !== 'off' && (
+        <Card className="gap-1 px-4 py-2">
+          <ValueRow
+            icon="keypad-outline"
+            title={t('lock.settings.changePin')}
+            onPress={() => onRequest('changePin')}
+          />
+          {currentMode === 'biometric' && biometry.isAvailable && (
+            <ValueRow
+              icon={biometry.icon}
+              title={t(`lock.biometry.${biometry.type}.setUpAgain`)}
+              subtitle={t('lock.settings.setUpAgainHint')}
+              onPress={() => onRequest('biometric')}
+            />
+          )}
+        </Card>
+      )}
+      <Notice
+        tone="warning"
+        title={t('lock.settings.warningTitle')}
+        message={t('lock.settings.warning')}
+      />
+    </ScreenScroll>
+  );
+}
