@@ -18,7 +18,7 @@ export type StackRoutes = {
   AppLock: undefined;
   Accounts: undefined;
   AccountEditor: { accountId?: string };
-  ItemEditor: { itemId?: string; initialFields?: Partial<Item> };
+  ItemEditor: { itemId?: string; copiedItemId?: string; initialFields?: Partial<Item> };
   Categories: undefined;
   BudgetEditor: { budgetId?: string };
   BudgetDetail: { budgetId: string };

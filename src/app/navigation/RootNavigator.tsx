@@ -3,6 +3,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { AccountEditorScreen } from '../../screens/accounts/AccountEditorScreen';
 import { AccountsScreen } from '../../screens/accounts/AccountsScreen';
 import { AppLockScreen } from '../../screens/lock/AppLockScreen';
+import { ItemEditorScreen } from '../../screens/items/ItemEditorScreen';
 import type { StackRoutes } from '../../screens/routes';
 import { MainTabs } from './MainTabs';
 import { useNavigationTheme } from './useNavigationTheme';
@@ -23,6 +24,7 @@ export function RootNavigator({ startsOnImport }: { startsOnImport: boolean }) {
         <Stack.Screen name="AppLock" component={AppLockScreen} />
         <Stack.Screen name="Accounts" component={AccountsScreen} />
         <Stack.Screen name="AccountEditor" component={AccountEditorScreen} />
+        <Stack.Screen name="ItemEditor" component={ItemEditorScreen} />
       </Stack.Navigator>
     </NavigationContainer>
   );

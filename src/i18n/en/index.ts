@@ -1,5 +1,6 @@
 export { accounts } from './accounts';
 export { categories } from './categories';
+export { chart } from './chart';
 export { common } from './common';
 export { csv } from './csv';
 export { debtSummaries } from './debtSummaries';
@@ -7,4 +8,7 @@ export { lock } from './lock';
 export { storage } from './storage';
 export { validation } from './validation';
 export { chart } from './chart';
+export { items } from './items';
 export { posting } from './posting';
+export { schedules } from './schedules';
+export { validation } from './validation';

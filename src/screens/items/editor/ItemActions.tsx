@@ -1,0 +1,87 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useCloseEditor } from '../../../components/forms/EditorScreen';
+import { DeleteDialog } from '../../../components/overlays/DeleteDialog';
+import { Card } from '../../../components/ui/Card';
+import { QuickAction } from '../../../components/ui/QuickAction';
+import type { Day } from '../../../domain/day';
+import { deleteRecords } from '../../../domain/edits/deleteRecords';
+import type { Item } from '../../../domain/records';
+import type { ItemDraft } from '../../../engine/items/itemDraft';
+import { useAppSelector } from '../../../state/hooks';
+import { selectToday } from '../../../state/selectors/planSelectors';
+import { usePlanEditor } from '../../shared/usePlanEditor';
+import { EndSheet } from './EndSheet';
+import type { ItemForm } from './useItemForm';
+
+interface ItemActionsProps {
+  form: ItemForm;
+  item: Item;
+  onSave(draft: ItemDraft): void;
+}
+
+/** Duplicate, End and Delete, for a saved item. */
+export function ItemActions({ form, item, onSave }: ItemActionsProps) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const applyEdit = usePlanEditor();
+  const closeEditor = useCloseEditor(form);
+  const today = useAppSelector(selectToday);
+  const [overlay, setOverlay] = useState<'end' | 'delete'>();
+  const closeOverlay = () => setOverlay(undefined);
+  const canEnd = item.scheduleUnit !== undefined && (item.end ?? Infinity) > today;
+  const baselineMessage = canEnd ? 'items.delete.repeating' : 'items.delete.other';
+
+  // Ending goes through the form, so that its other edits are saved too.
+  function endItem(end: Day) {
+    closeOverlay();
+    form.setInput('endRule', 'date');
+    form.setInput('end', end);
+    form.submitForm(onSave);
+  }
+
+  function deleteItem() {
+    closeOverlay();
+    const message = t('items.deleted', { name: item.name });
+    if (applyEdit(deleteRecords([item.id]), { message, isUndoable: true })) closeEditor();
+  }
+
+  function openCopy() {
+    navigation.dispatch(StackActions.replace('ItemEditor', { copiedItemId: item.id }));
+  }
+
+  return (
+    <Card className="flex-row p-4">
+      <QuickAction
+        icon="copy-outline"
+        tone="transfer"
+        label={t('common.duplicate')}
+        onPress={openCopy}
+      />
+      {canEnd && (
+        <QuickAction
+          icon="stop-circle-outline"
+          tone="warning"
+          label={t('items.end.action')}
+          onPress={() => setOverlay('end')}
+        />
+      )}
+      <QuickAction
+        icon="trash-outline"
+        tone="negative"
+        label={t('common.delete')}
+        onPress={() => setOverlay('delete')}
+      />
+      {overlay === 'end' && <EndSheet item={item} onEnd={endItem} onClose={closeOverlay} />}
+      {overlay === 'delete' && (
+        <DeleteDialog
+          title={t('items.delete.title', { name: item.name })}
+          message={t(item.scenarioId === undefined ? baselineMessage : 'items.delete.scenario')}
+          onDelete={deleteItem}
+          onCancel={closeOverlay}
+        />
+      )}
+    </Card>
+  );
+}

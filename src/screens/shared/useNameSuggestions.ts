@@ -1,0 +1,12 @@
+import { useTranslation } from 'react-i18next';
+import { useAppSelector } from '../../state/hooks';
+import type { ItemFlow } from './itemFlow';
+
+/** Lists the common item names of `flow` that the plan does not use yet. */
+export function useNameSuggestions(flow: ItemFlow): string[] {
+  const { t } = useTranslation();
+  const items = useAppSelector((state) => state.plan.items);
+  const usedNames = new Set(items.map((item) => item.name.toLowerCase()));
+  const names: readonly string[] = t(`items.suggestions.${flow}`, { returnObjects: true });
+  return names.filter((name) => !usedNames.has(name.toLowerCase()));
+}
