@@ -28,6 +28,10 @@ const TONE_CLASSES = {
   neutral: 'text-neutral-text',
 };
 
+// iOS does not scale a fixed line height with the font. When rounding leaves the frame a fraction
+// shorter than the line, no size fits, and `adjustsFontSizeToFit` falls to its 4-point minimum.
+const NATURAL_LINE_HEIGHT = { lineHeight: undefined };
+
 export type TextTone = keyof typeof TONE_CLASSES;
 
 export interface TextProps extends NativeTextProps {
@@ -48,6 +52,7 @@ export function Text({
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       className={`${SIZE_CLASSES[size]} ${WEIGHT_CLASSES[weight]} ${TONE_CLASSES[tone]} ${className}`}
       {...props}
+      style={props.adjustsFontSizeToFit ? [props.style, NATURAL_LINE_HEIGHT] : props.style}
     />
   );
 }
