@@ -1,5 +1,5 @@
 import { useEffect, useMemo, useRef } from 'react';
-import { Pressable, StatusBar, StyleSheet } from 'react-native';
+import { AppState, Pressable, StatusBar, StyleSheet } from 'react-native';
 import { Dropdown, type IDropdownRef } from 'react-native-element-dropdown';
 import { useThemeColors } from '../../theme/theme';
 import { ThemeScope } from '../../theme/ThemeScope';
@@ -61,6 +61,12 @@ export function PickerMenu({ label, entries, position, onClose }: PickerMenuProp
   const colors = useThemeColors();
   const dropdownRef = useRef<IDropdownRef>(null);
   useEffect(() => dropdownRef.current?.open(), []);
+  // On iOS, a sheet that is unmounted together with its open menu stays presented and blocks all
+  // touches. The app is inactive before the lock hides sheets, so the menu closes then.
+  useEffect(() => {
+    const subscription = AppState.addEventListener('change', onClose);
+    return () => subscription.remove();
+  }, [onClose]);
   const data = useMemo(() => entries.map((entry, index) => ({ entry, index })), [entries]);
 
   return (
