@@ -36,6 +36,8 @@ function IosDatePicker({ value, colorScheme, accentColor, onChange }: DatePicker
       {...DATE_LIMITS}
       value={toLocalDate(value)}
       display="inline"
+      // The calendar has a fixed width, which can exceed a card's content on a small phone.
+      style={{ alignSelf: 'center' }}
       themeVariant={colorScheme}
       accentColor={accentColor}
       onValueChange={(_event, date) => onChange(fromLocalDate(date))}
