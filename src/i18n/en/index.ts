@@ -7,8 +7,6 @@ export { debtSummaries } from './debtSummaries';
 export { lock } from './lock';
 export { storage } from './storage';
 export { validation } from './validation';
-export { chart } from './chart';
 export { items } from './items';
 export { posting } from './posting';
 export { schedules } from './schedules';
-export { validation } from './validation';
