@@ -4,7 +4,7 @@ import { CheckRow } from './CheckRow';
 export interface RadioListProps<Value> {
   /** Names the group for screen readers. */
   label: string;
-  options: readonly { value: Value; title: string; subtitle?: string }[];
+  options: readonly { value: Value; title: string; subtitle?: string; isDisabled?: boolean }[];
   value: Value | undefined;
   onChange(value: Value): void;
 }
@@ -19,6 +19,7 @@ export function RadioList<Value>({ label, options, value, onChange }: RadioListP
           title={option.title}
           subtitle={option.subtitle}
           isChecked={option.value === value}
+          isDisabled={option.isDisabled}
           onPress={() => onChange(option.value)}
         />
       ))}

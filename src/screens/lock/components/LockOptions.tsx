@@ -1,9 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { ScreenScroll } from '../../../components/layout/screenContent';
 import { Card } from '../../../components/ui/Card';
-import { CheckRow } from '../../../components/ui/CheckRow';
 import { Notice } from '../../../components/ui/Notice';
+import { RadioList } from '../../../components/ui/RadioList';
 import { Text } from '../../../components/ui/Text';
 import { ValueRow } from '../../../components/ui/ValueRow';
 import { useAppSelector } from '../../../state/hooks';
@@ -21,23 +20,14 @@ export function LockOptions({ biometry, onRequest }: LockOptionsProps) {
   const { t } = useTranslation();
   const currentMode = useAppSelector(selectLockMode);
 
-  function renderMode(mode: LockMode) {
+  function buildOption(mode: LockMode) {
     const isDisabled = mode === 'biometric' && !biometry.isAvailable;
-    return (
-      <CheckRow
-        key={mode}
-        role="radio"
-        title={
-          mode === 'biometric' ? t(`lock.biometry.${biometry.type}.name`) : t(`lock.modes.${mode}`)
-        }
-        subtitle={
-          isDisabled ? t('lock.settings.biometricUnavailable') : t(`lock.settings.hints.${mode}`)
-        }
-        isChecked={mode === currentMode}
-        isDisabled={isDisabled}
-        onPress={() => mode !== currentMode && onRequest(mode)}
-      />
-    );
+    return {
+      value: mode,
+      title: t(mode === 'biometric' ? `lock.biometry.${biometry.type}.name` : `lock.modes.${mode}`),
+      subtitle: t(`lock.settings.hints.${isDisabled ? 'unavailable' : mode}`),
+      isDisabled,
+    };
   }
 
   return (
@@ -46,9 +36,12 @@ export function LockOptions({ biometry, onRequest }: LockOptionsProps) {
         <Text size={14} tone="secondary" className="-mt-2">
           {t('lock.settings.explanation')}
         </Text>
-        <View role="radiogroup" aria-label={t('lock.title')} className="gap-3">
-          {LOCK_MODES.map(renderMode)}
-        </View>
+        <RadioList
+          label={t('lock.title')}
+          options={LOCK_MODES.map(buildOption)}
+          value={currentMode}
+          onChange={(mode) => mode !== currentMode && onRequest(mode)}
+        />
       </Card>
       {currentMode !== 'off' && (
         <Card className="gap-1 px-4 py-2">

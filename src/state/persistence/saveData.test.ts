@@ -1,0 +1,27 @@
+import { launchAppStore } from '../../../test/appStore';
+import { buildItem, buildPlan } from '../../../test/builders';
+import { createMemoryStore } from '../../../test/memoryStore';
+import { deleteRecords } from '../../domain/edits/deleteRecords';
+import { editPlan } from '../editPlan';
+import { preferencesChanged } from '../slices/preferencesSlice';
+
+test('an edit saves exactly the collections that it changed, in one tick', async () => {
+  const store = createMemoryStore(buildPlan({ items: [buildItem()] }));
+  const save = jest.spyOn(store, 'save');
+  const { dispatch } = await launchAppStore({ store });
+  dispatch(editPlan(deleteRecords(['account'])));
+  expect(save.mock.calls).toEqual([
+    ['accounts', []],
+    ['items', []],
+  ]);
+});
+
+test.each(['corrupt', 'newerVersion'])(
+  'nothing is saved while the status is %s',
+  async (status) => {
+    const store = { load: async () => ({ status }), save: jest.fn() };
+    const { dispatch } = await launchAppStore({ store });
+    dispatch(preferencesChanged({ theme: 'dark' }));
+    expect(store.save).not.toHaveBeenCalled();
+  },
+);
