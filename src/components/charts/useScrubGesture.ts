@@ -36,13 +36,19 @@ export function useScrubGesture(plot: Plot, { onScrubDay, onTapDay }: ScrubCallb
     scheduleOnRN(onTapDay, getDayAtX(plot, x));
   };
 
-  const callbacks = { onActivate: updateScrub, onUpdate: updateScrub, onDeactivate: endScrub };
   const drag = usePanGesture({
-    ...callbacks,
+    onActivate: updateScrub,
+    onUpdate: updateScrub,
+    onDeactivate: endScrub,
     activeOffsetX: [-DRAG_THRESHOLD, DRAG_THRESHOLD],
     failOffsetY: [-DRAG_THRESHOLD, DRAG_THRESHOLD],
   });
-  const longPress = usePanGesture({ ...callbacks, activateAfterLongPress: LONG_PRESS_MS });
+  const longPress = usePanGesture({
+    onActivate: updateScrub,
+    onUpdate: updateScrub,
+    onDeactivate: endScrub,
+    activateAfterLongPress: LONG_PRESS_MS,
+  });
   const tap = useTapGesture({ maxDistance: DRAG_THRESHOLD, onActivate: reportTap });
   return { gesture: useCompetingGestures(drag, longPress, tap), scrubbedDay };
 }
