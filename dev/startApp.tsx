@@ -24,6 +24,9 @@ export async function startApp(): Promise<void> {
     files: browserFiles,
     Gradient,
     datePicker,
+    applyNativeTheme(theme) {
+      document.documentElement.style.colorScheme = theme === 'system' ? 'light dark' : theme;
+    },
   };
 
   const seedPlan = query.has('demo') ? buildDemoPlan(readToday(services.clock)) : window.seedPlan;

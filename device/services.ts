@@ -6,6 +6,7 @@ import { datePicker } from './datePicker';
 import { deviceFiles } from './files/deviceFiles';
 import { Gradient } from './Gradient';
 import { getDeviceLocale } from './locale';
+import { applyNativeTheme } from './nativeTheme';
 import { createDeviceSecrets } from './secrets/deviceSecrets';
 import { createDeviceStore } from './store/deviceStore';
 
@@ -19,5 +20,6 @@ export function createDeviceServices(): Services {
     locale: getDeviceLocale(),
     Gradient,
     datePicker,
+    applyNativeTheme,
   };
 }

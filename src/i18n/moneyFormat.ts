@@ -23,13 +23,19 @@ function readConventions(locale: string, currency: string) {
   const decimalMark: DecimalMark = sample.includes('1,00') ? ',' : '.';
   const isSymbolLast = sample.startsWith('1');
   const hasGap = isSymbolLast || /€\s/.test(sample) || /[a-z.]$/i.test(currency);
-  return { decimalMark, isSymbolLast, gap: hasGap ? NO_BREAK_SPACE : '' };
+  return {
+    decimalMark,
+    isSymbolLast,
+    hasLatinDigits: sample.includes('1'),
+    gap: hasGap ? NO_BREAK_SPACE : '',
+  };
 }
 
 /** Creates formatters for integer minor units. `currency` is a symbol, not an ISO code. */
 export function createMoneyFormat(locale: string, currency: string) {
-  const { decimalMark, isSymbolLast, gap } = readConventions(locale, currency);
-  const integerFormat = new Intl.NumberFormat(locale, { numberingSystem: 'latn' });
+  const { decimalMark, isSymbolLast, hasLatinDigits, gap } = readConventions(locale, currency);
+  // Amounts use Latin digits, and Hermes on iOS ignores the `numberingSystem` option.
+  const integerFormat = new Intl.NumberFormat(hasLatinDigits ? locale : 'en');
 
   /** Rewrites a canonical decimal string with the region's decimal mark. */
   const formatDecimal = (decimal: string) => decimal.replace('.', decimalMark);

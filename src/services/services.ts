@@ -1,4 +1,5 @@
 import { createContext, useContext, type ComponentType } from 'react';
+import type { Preferences } from '../domain/preferences';
 import type { Clock } from './clock';
 import type { Files } from './files';
 import type { DatePickerService, GradientProps } from './platformViews';
@@ -15,6 +16,8 @@ export interface Services {
   locale: string;
   Gradient: ComponentType<GradientProps>;
   datePicker: DatePickerService;
+  /** Makes the system's own views, such as dialogs and the navigation bar, follow `theme`. */
+  applyNativeTheme(theme: Preferences['theme']): void;
 }
 
 export const ServicesContext = createContext<Services | undefined>(undefined);

@@ -1,5 +1,5 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
-import { AppState, View } from 'react-native';
+import { AppState, Platform, View } from 'react-native';
 import { App } from '../../src/app/App';
 import { toLocalDate } from '../../src/domain/day';
 import { TODAY } from '../builders';
@@ -17,6 +17,7 @@ export async function renderApp({ plan = undefined, ...overrides } = {}) {
     locale: 'en-GB',
     Gradient: View,
     datePicker: { presentation: 'inline', Picker: View },
+    applyNativeTheme: jest.fn(),
     ...overrides,
   };
   AppState.addEventListener.mockClear();
@@ -32,6 +33,10 @@ export async function pressControl(role, name) {
 
 export function pressButton(name) {
   return pressControl('button', name);
+}
+
+export function openTab(name) {
+  return pressControl(Platform.OS === 'ios' ? 'button' : 'tab', name);
 }
 
 /** Types each text into the field that its key labels. */

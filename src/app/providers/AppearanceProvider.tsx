@@ -1,5 +1,6 @@
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { StatusBar, useColorScheme } from 'react-native';
+import { useServices } from '../../services/services';
 import { useAppSelector } from '../../state/hooks';
 import { ColorSchemeContext } from '../../theme/theme';
 import { ThemeScope } from '../../theme/ThemeScope';
@@ -8,6 +9,8 @@ export function AppearanceProvider({ children }: { children: ReactNode }) {
   const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   const choice = useAppSelector((state) => state.preferences.theme);
   const scheme = choice === 'system' ? systemScheme : choice;
+  const { applyNativeTheme } = useServices();
+  useEffect(() => applyNativeTheme(choice), [applyNativeTheme, choice]);
   return (
     <ColorSchemeContext value={scheme}>
       <StatusBar barStyle={scheme === 'dark' ? 'light-content' : 'dark-content'} />

@@ -18,7 +18,7 @@ export function FieldFrame({ label, hint, error, children }: FieldFrameProps) {
       </Text>
       {children}
       {error !== undefined && (
-        <Text role="alert" aria-live="polite" size={13} tone="negative">
+        <Text role="alert" size={13} tone="negative">
           {error}
         </Text>
       )}

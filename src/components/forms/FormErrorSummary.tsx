@@ -1,17 +1,21 @@
 import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { Text } from '../ui/Text';
 import type { FormFields } from './useEditorForm';
 
 /** Tells the user, beside Save, why it did nothing: the invalid field may be off screen. */
 export function FormErrorSummary<Input>({ form }: { form: FormFields<Input> }) {
   const { t } = useTranslation();
-  const errors = Object.entries(useFormState({ control: form.control }).errors);
-  if (errors.length === 0) return null;
+  const formState = useFormState({ control: form.control });
+  const errors = Object.entries(formState.errors);
+  const firstMessage = errors[0]?.[1]?.message;
+  useAnnouncement(firstMessage ?? '', firstMessage === undefined ? 0 : formState.submitCount);
+  if (firstMessage === undefined) return null;
   const isShownByField = errors.some(([field]) => form.mountedFields.has(field));
   return (
     <Text size={13} tone="negative" className="text-center">
-      {isShownByField ? t('common.form.checkFields') : errors[0]?.[1]?.message}
+      {isShownByField ? t('common.form.checkFields') : firstMessage}
     </Text>
   );
 }

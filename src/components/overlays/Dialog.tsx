@@ -50,7 +50,10 @@ export function Dialog(props: DialogProps) {
         pointerEvents="box-none"
         style={{ flex: 1, justifyContent: 'center' }}
       >
-        <ThemeScope className="w-full max-w-sm shrink self-center rounded-card bg-card">
+        <ThemeScope
+          className="w-full max-w-sm shrink self-center rounded-card bg-card"
+          onAccessibilityEscape={onCancel}
+        >
           <ScrollView keyboardShouldPersistTaps="handled">
             <View className="gap-3 p-5">
               <View className="items-center gap-2">

@@ -2,16 +2,13 @@ import {
   createContext,
   useCallback,
   useContext,
-  useEffect,
   useId,
   useLayoutEffect,
   useMemo,
   useState,
   type ReactNode,
 } from 'react';
-
-/** iOS drops a modal that is presented while the previous one is still being dismissed. */
-export const MODAL_DISMISSAL_MS = 60;
+import { useAfterDismissal } from './useAfterDismissal';
 
 interface OverlayStack {
   presentedId: string | undefined;
@@ -37,11 +34,7 @@ export function OverlayProvider({ isHidden, children }: OverlayProviderProps) {
   if (occupantId === undefined && topId !== undefined) setOccupantId(topId);
 
   const isDismissing = occupantId !== undefined && occupantId !== topId;
-  useEffect(() => {
-    if (!isDismissing) return;
-    const timer = setTimeout(() => setOccupantId(undefined), MODAL_DISMISSAL_MS);
-    return () => clearTimeout(timer);
-  }, [isDismissing]);
+  useAfterDismissal(isDismissing, () => setOccupantId(undefined));
 
   const registerOverlay = useCallback((id: string) => {
     setIds((current) => [...current, id]);

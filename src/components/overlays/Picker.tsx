@@ -6,8 +6,9 @@ import { Icon, type IconName } from '../ui/Icon';
 import type { SingleChoiceProps } from '../ui/option';
 import { joinLabelParts } from '../ui/RowContainer';
 import { Text } from '../ui/Text';
-import { MODAL_DISMISSAL_MS, useAreOverlaysHidden } from './OverlayProvider';
+import { useAreOverlaysHidden } from './OverlayProvider';
 import { PickerMenu, type MenuEntry, type MenuPosition } from './PickerMenu';
+import { useAfterDismissal } from './useAfterDismissal';
 
 const VARIANT_CLASSES = {
   field: 'min-h-12 border-outline bg-card',
@@ -33,6 +34,13 @@ export function Picker<Value>(props: PickerProps<Value>) {
   const selectedLabel = selected?.label ?? t('common.form.choose');
   const isFilter = variant === 'filter' || variant === 'scenarioFilter';
 
+  // The action may present a modal of its own.
+  const [isActionPending, setIsActionPending] = useState(false);
+  useAfterDismissal(isActionPending, () => {
+    setIsActionPending(false);
+    action?.onPress();
+  });
+
   function openMenu() {
     Keyboard.dismiss();
     anchorRef.current?.measureInWindow((_, top) =>
@@ -56,18 +64,24 @@ export function Picker<Value>(props: PickerProps<Value>) {
     if (!action) return choices;
     const runAction = () => {
       closeMenu();
-      // The action may present a modal of its own.
-      setTimeout(action.onPress, MODAL_DISMISSAL_MS);
+      setIsActionPending(true);
     };
     return [...choices, { ...action, onPress: runAction }];
   }
 
+  const entries = listEntries();
   return (
     <View ref={anchorRef} collapsable={false}>
       <Pressable
         role="button"
         aria-label={joinLabelParts([label, selectedLabel])}
         aria-expanded={menuPosition !== undefined}
+        // The library's list is a single element to VoiceOver, so each entry is also an action here.
+        accessibilityActions={entries.map((entry, index) => ({
+          name: String(index),
+          label: entry.label,
+        }))}
+        onAccessibilityAction={(event) => entries[Number(event.nativeEvent.actionName)]?.onPress()}
         onPress={openMenu}
         className={`flex-row items-center gap-2 rounded-control border px-3 active:opacity-70 ${VARIANT_CLASSES[variant]}`}
       >
@@ -85,12 +99,7 @@ export function Picker<Value>(props: PickerProps<Value>) {
         <Icon name="chevron-down" size={16} />
       </Pressable>
       {menuPosition && !isHidden && (
-        <PickerMenu
-          label={label}
-          entries={listEntries()}
-          position={menuPosition}
-          onClose={closeMenu}
-        />
+        <PickerMenu label={label} entries={entries} position={menuPosition} onClose={closeMenu} />
       )}
     </View>
   );

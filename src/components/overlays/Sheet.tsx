@@ -44,6 +44,7 @@ function PresentedSheet({ title, subtitle, onClose, headerActions, footer, child
 
   // The library's drag handler keeps the `onClose` of its first render.
   const onCloseRef = useLatest(onClose);
+  const closeSheet = () => sheetRef.current?.close();
 
   return (
     <BottomSheet
@@ -70,7 +71,7 @@ function PresentedSheet({ title, subtitle, onClose, headerActions, footer, child
         },
       }}
     >
-      <ThemeScope className="flex-1">
+      <ThemeScope className="flex-1" onAccessibilityEscape={closeSheet}>
         <View
           className="flex-row items-center pb-2 pl-4 pr-2"
           onLayout={(event) => setHeaderHeight(event.nativeEvent.layout.height)}
@@ -86,11 +87,7 @@ function PresentedSheet({ title, subtitle, onClose, headerActions, footer, child
             )}
           </View>
           {headerActions}
-          <IconButton
-            icon="close"
-            label={t('common.close')}
-            onPress={() => sheetRef.current?.close()}
-          />
+          <IconButton icon="close" label={t('common.close')} onPress={closeSheet} />
         </View>
         <ScrollView
           keyboardShouldPersistTaps="handled"

@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Dialog } from '../../components/overlays/Dialog';
-import { MODAL_DISMISSAL_MS } from '../../components/overlays/OverlayProvider';
 import { showToast } from '../../components/overlays/toast';
+import { useAfterDismissal } from '../../components/overlays/useAfterDismissal';
 import { exportCsv, type ExportMethod, type ExportOutcome } from '../../state/exportCsv';
 import { useAppDispatch } from '../../state/hooks';
 
@@ -10,7 +10,7 @@ import { useAppDispatch } from '../../state/hooks';
 export function ExportDialog({ onClose }: { onClose(outcome: ExportOutcome): void }) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const [isExporting, setIsExporting] = useState(false);
+  const [chosenMethod, setChosenMethod] = useState<ExportMethod>();
 
   async function runExport(method: ExportMethod) {
     const outcome = await dispatch(exportCsv(method));
@@ -19,13 +19,10 @@ export function ExportDialog({ onClose }: { onClose(outcome: ExportOutcome): voi
     onClose(outcome);
   }
 
-  function startExport(method: ExportMethod) {
-    // The share sheet and the document dialog are modals too, so this one closes first.
-    setIsExporting(true);
-    setTimeout(() => void runExport(method), MODAL_DISMISSAL_MS);
-  }
+  // The share sheet and the document dialog are modals too, so this one closes first.
+  useAfterDismissal(chosenMethod !== undefined, () => chosenMethod && void runExport(chosenMethod));
 
-  if (isExporting) return null;
+  if (chosenMethod) return null;
   return (
     <Dialog
       icon="share-outline"
@@ -35,13 +32,13 @@ export function ExportDialog({ onClose }: { onClose(outcome: ExportOutcome): voi
         {
           label: t('csv.export.save'),
           icon: 'folder-open-outline',
-          onPress: () => startExport('saveFile'),
+          onPress: () => setChosenMethod('saveFile'),
         },
         {
           label: t('csv.export.share'),
           icon: 'share-social-outline',
           variant: 'tonal',
-          onPress: () => startExport('shareFile'),
+          onPress: () => setChosenMethod('shareFile'),
         },
       ]}
       onCancel={() => onClose('cancelled')}
