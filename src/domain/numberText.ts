@@ -68,5 +68,7 @@ export function parseNumberText(
 
 /** Parses typed or pasted text with either decimal mark; `regionMark` decides if both fit. */
 export function parseTypedNumber(text: string, regionMark: DecimalMark): string | undefined {
+  // Spreadsheets write exponents, but a typed one is a mistyped digit.
+  if (/e[+-]?\d/i.test(text)) return undefined;
   return parseNumberText(text, regionMark) ?? parseNumberText(text, regionMark === '.' ? ',' : '.');
 }
