@@ -1,5 +1,4 @@
 export const items = {
-  add: 'Add an item',
   addAccount: 'Add an account',
   saved: '{{name}} saved',
   deleted: '{{name}} deleted',
@@ -35,8 +34,8 @@ export const items = {
     search: 'Search items',
     searchPlaceholder: 'Name or category',
     closeSearch: 'Close search',
-    monthlyIn: 'In a month',
-    monthlyOut: 'Out a month',
+    monthlyIn: 'Monthly in',
+    monthlyOut: 'Monthly out',
     totalsNote: 'Averages for the next 12 months, without budgets.',
     range: '{{low, money}}–{{high, money}}',
     toAccount: 'To {{name}}',
@@ -66,13 +65,11 @@ export const items = {
   status: {
     today: 'Due today',
     due: 'Next {{date, day}}',
-    dueOnce: 'Due {{date, day}}',
     resumes: 'Paused, back {{date, day}}',
     paused: 'Paused',
-    skipped: 'Skipped',
     settled: 'Already paid',
     ended: 'Ended',
-    past: 'Past, {{date, day}}',
+    once: { due: 'Due {{date, day}}', paused: 'Skipped', ended: 'Past, {{date, day}}' },
   },
   editor: {
     newTitle: 'New item',
