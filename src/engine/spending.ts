@@ -5,6 +5,7 @@ import type { Plan } from '../domain/plan';
 import type { Item, Spend } from '../domain/records';
 import { filterByDate } from './dayRange';
 import { guardExact } from './exact';
+import { sortNewestFirst } from './ordering';
 import { groupChangesByItem, visitOccurrences } from './schedule/occurrences';
 
 export type SpendingEntry = { readonly date: Day; readonly amount: Money } & (
@@ -50,14 +51,6 @@ function listEntries(plan: SpendingRecords, today: Day, range: DayRange): Spendi
       });
     });
   return entries;
-}
-
-/** Sorts the distinct dates rather than the entries, of which there can be tens of thousands. */
-function sortNewestFirst(entries: readonly SpendingEntry[]): SpendingEntry[] {
-  const entriesByDate = groupBy(entries, (entry) => entry.date);
-  return Array.from(entriesByDate.keys())
-    .sort((a, b) => b - a)
-    .flatMap((date) => entriesByDate.get(date) ?? []);
 }
 
 function sumEntries(entries: readonly SpendingEntry[]): Money {
