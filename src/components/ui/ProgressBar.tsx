@@ -2,7 +2,7 @@ import { View, type DimensionValue } from 'react-native';
 import { useThemeColors } from '../../theme/theme';
 import type { Tone } from '../../theme/tokens';
 
-interface ProgressBarProps {
+export interface ProgressBarProps {
   label: string;
   /** 0 to 1; values outside that range are clamped. */
   fraction: number;
