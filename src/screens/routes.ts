@@ -1,5 +1,6 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { DayRange } from '../domain/day';
 import type { Item } from '../domain/records';
 
 export type TabRoutes = {
@@ -23,6 +24,7 @@ export type StackRoutes = {
   BudgetEditor: { budgetId?: string };
   BudgetDetail: { budgetId: string };
   Spending: undefined;
+  CategoryEntries: { categoryId?: string; range: DayRange };
   Scenarios: undefined;
   ScenarioEditor: { scenarioId: string };
   DebtEditor: { debtId?: string };

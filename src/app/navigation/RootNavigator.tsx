@@ -4,7 +4,12 @@ import { AccountEditorScreen } from '../../screens/accounts/AccountEditorScreen'
 import { AccountsScreen } from '../../screens/accounts/AccountsScreen';
 import { AppLockScreen } from '../../screens/lock/AppLockScreen';
 import { ItemEditorScreen } from '../../screens/items/ItemEditorScreen';
+import { BudgetDetailScreen } from '../../screens/budgets/BudgetDetailScreen';
+import { BudgetEditorScreen } from '../../screens/budgets/BudgetEditorScreen';
+import { CategoriesScreen } from '../../screens/categories/CategoriesScreen';
 import type { StackRoutes } from '../../screens/routes';
+import { CategoryEntriesScreen } from '../../screens/spending/CategoryEntriesScreen';
+import { SpendingScreen } from '../../screens/spending/SpendingScreen';
 import { MainTabs } from './MainTabs';
 import { useNavigationTheme } from './useNavigationTheme';
 
@@ -25,6 +30,11 @@ export function RootNavigator({ startsOnImport }: { startsOnImport: boolean }) {
         <Stack.Screen name="Accounts" component={AccountsScreen} />
         <Stack.Screen name="AccountEditor" component={AccountEditorScreen} />
         <Stack.Screen name="ItemEditor" component={ItemEditorScreen} />
+        <Stack.Screen name="BudgetDetail" component={BudgetDetailScreen} />
+        <Stack.Screen name="BudgetEditor" component={BudgetEditorScreen} />
+        <Stack.Screen name="Spending" component={SpendingScreen} />
+        <Stack.Screen name="CategoryEntries" component={CategoryEntriesScreen} />
+        <Stack.Screen name="Categories" component={CategoriesScreen} />
       </Stack.Navigator>
     </NavigationContainer>
   );

@@ -1,23 +1,29 @@
 import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { Sheet } from '../../components/overlays/Sheet';
 import { QuickAction } from '../../components/ui/QuickAction';
 import { NewItemActions } from '../shared/NewItemActions';
+import { SpendSheet, type SpendSheetTarget } from '../spends/SpendSheet';
+import { LogSpendActions } from './LogSpendActions';
+import { MenuSection } from './MenuSection';
 
 /** The sheet behind the floating "+". */
 export function AddMenu({ onClose }: { onClose(): void }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const [spendTarget, setSpendTarget] = useState<SpendSheetTarget>();
 
   function openEditor(route: 'BudgetEditor' | 'DebtEditor') {
     onClose();
     navigation.navigate(route, {});
   }
 
+  if (spendTarget) return <SpendSheet {...spendTarget} onClose={onClose} />;
   return (
     <Sheet title={t('common.add')} onClose={onClose}>
-      <View className="flex-row">
+      <LogSpendActions onSelect={setSpendTarget} />
+      <MenuSection title={t('spends.menu.planSection')}>
         <NewItemActions onNavigate={onClose} />
         <QuickAction
           icon="pie-chart-outline"
@@ -31,7 +37,7 @@ export function AddMenu({ onClose }: { onClose(): void }) {
           label={t('common.debt')}
           onPress={() => openEditor('DebtEditor')}
         />
-      </View>
+      </MenuSection>
     </Sheet>
   );
 }

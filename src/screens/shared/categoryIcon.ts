@@ -27,6 +27,6 @@ const ICON_PATTERNS: readonly [RegExp, IconName][] = [
 ];
 
 /** Chooses an icon from the words of `name`, since a category stores none. */
-export function getCategoryIcon(name: string): IconName {
-  return ICON_PATTERNS.find(([pattern]) => pattern.test(name))?.[1] ?? DEFAULT_CATEGORY_ICON;
+export function getCategoryIcon(name: string, fallback = DEFAULT_CATEGORY_ICON): IconName {
+  return ICON_PATTERNS.find(([pattern]) => pattern.test(name))?.[1] ?? fallback;
 }

@@ -1,0 +1,26 @@
+export const spends = {
+  log: 'Log spend',
+  logInBudget: 'Log spend in {{name}}',
+  logOther: 'Other',
+  logOtherLabel: 'Log other spend',
+  menu: { logSection: 'Log a spend', planSection: 'Add to your plan' },
+  editTitle: 'Edit spend',
+  noBudget: 'No budget',
+  beforeBudgetStart: 'This is before {{name}} starts on {{date, day}}, so it does not count there.',
+  futureMessage: 'A spend is money that has already gone. Plan a later one as a one-off expense.',
+  planOneOff: 'Plan it as a one-off',
+  isInBalance: 'Already in the balance',
+  isInBalanceHint: 'Turn on if {{balance, money}} on {{date, day}} was after this spend.',
+  beforeBalanceDate:
+    'Your balance of {{balance, money}} on {{date, day}} is taken to include this.',
+  saved: 'Spend saved',
+  logged: '{{amount, money}} logged',
+  loggedWithAllowance: '{{amount, money}} logged. {{allowance, money}} a day left.',
+  loggedOverBudget: '{{amount, money}} logged. {{excess, money}} over budget.',
+  delete: 'Delete spend',
+  deleteTitle: 'Delete this spend?',
+  deleteMessage: '{{amount, money}} on {{date, day}}',
+  deleteIncludedMessage:
+    '{{amount, money}} on {{date, day}}. The account’s balance already includes it, and will not change.',
+  deleted: 'Spend deleted',
+} as const;

@@ -1,0 +1,39 @@
+import { useTranslation } from 'react-i18next';
+import { useInputValue } from '../../../components/forms/useField';
+import { Notice } from '../../../components/ui/Notice';
+import { listOverlappingOutflows } from '../../../engine/budgets/overlap';
+import { useAppSelector } from '../../../state/hooks';
+import { selectPlan, selectToday } from '../../../state/selectors/planSelectors';
+import { CategoryField } from '../../shared/CategoryField';
+import type { BudgetForm } from '../useBudgetForm';
+
+function OverlapNotice({ categoryId }: { categoryId: string }) {
+  const { t } = useTranslation();
+  const plan = useAppSelector(selectPlan);
+  const outflows = listOverlappingOutflows(plan, categoryId, useAppSelector(selectToday));
+  if (!outflows[0]) return null;
+  return (
+    <Notice
+      tone="warning"
+      title={t('budgets.editor.overlapTitle')}
+      message={t('budgets.editor.overlap', { name: outflows[0].name, count: outflows.length })}
+    />
+  );
+}
+
+/** A budget's category, with what choosing it entails. */
+export function BudgetCategoryField({ form, isNew }: { form: BudgetForm; isNew: boolean }) {
+  const { t } = useTranslation();
+  const categoryId = useInputValue(form, 'categoryId');
+  const isChanged = !isNew && categoryId !== form.initialInput.categoryId;
+  return (
+    <>
+      <CategoryField
+        form={form}
+        name="categoryId"
+        hint={isChanged ? t('budgets.editor.spendsFollowCategory') : undefined}
+      />
+      {categoryId !== undefined && <OverlapNotice categoryId={categoryId} />}
+    </>
+  );
+}

@@ -1,0 +1,13 @@
+import type { IconCircleProps } from '../../components/ui/IconCircle';
+import type { Budget } from '../../domain/records';
+import { getCategoryIcon } from '../shared/categoryIcon';
+import { useCategoryLookup } from '../shared/useCategoryLookup';
+
+/** Returns a function from a budget to its circle: an icon for its name, in its category's colour. */
+export function useBudgetIconLookup(): (budget: Budget) => IconCircleProps {
+  const getCategory = useCategoryLookup();
+  return ({ name, categoryId }) => {
+    const { icon, color } = getCategory(categoryId);
+    return { icon: getCategoryIcon(name, icon), color };
+  };
+}
