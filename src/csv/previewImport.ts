@@ -12,7 +12,8 @@ import { resolveRows } from './preview/resolveRows';
 import type { FileRecords } from './reading/collectRecords';
 import { scaleProgress, type Steps } from './steps';
 
-export type ImportMode = 'merge' | 'replace';
+export const IMPORT_MODES = ['merge', 'replace'] as const;
+export type ImportMode = (typeof IMPORT_MODES)[number];
 
 export interface ImportPreview {
   /** The plan that confirming the import stores. It satisfies every domain rule. */

@@ -2,12 +2,14 @@ import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { AccountEditorScreen } from '../../screens/accounts/AccountEditorScreen';
 import { AccountsScreen } from '../../screens/accounts/AccountsScreen';
-import { AppLockScreen } from '../../screens/lock/AppLockScreen';
-import { ItemEditorScreen } from '../../screens/items/ItemEditorScreen';
 import { BudgetDetailScreen } from '../../screens/budgets/BudgetDetailScreen';
 import { BudgetEditorScreen } from '../../screens/budgets/BudgetEditorScreen';
 import { CategoriesScreen } from '../../screens/categories/CategoriesScreen';
+import { ImportScreen } from '../../screens/import/ImportScreen';
+import { ItemEditorScreen } from '../../screens/items/ItemEditorScreen';
+import { AppLockScreen } from '../../screens/lock/AppLockScreen';
 import type { StackRoutes } from '../../screens/routes';
+import { SettingsScreen } from '../../screens/settings/SettingsScreen';
 import { CategoryEntriesScreen } from '../../screens/spending/CategoryEntriesScreen';
 import { SpendingScreen } from '../../screens/spending/SpendingScreen';
 import { MainTabs } from './MainTabs';
@@ -27,6 +29,8 @@ export function RootNavigator({ startsOnImport }: { startsOnImport: boolean }) {
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         <Stack.Screen name="Tabs" component={MainTabs} />
         <Stack.Screen name="AppLock" component={AppLockScreen} />
+        <Stack.Screen name="Settings" component={SettingsScreen} />
+        <Stack.Screen name="Import" component={ImportScreen} />
         <Stack.Screen name="Accounts" component={AccountsScreen} />
         <Stack.Screen name="AccountEditor" component={AccountEditorScreen} />
         <Stack.Screen name="ItemEditor" component={ItemEditorScreen} />
