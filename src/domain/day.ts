@@ -23,7 +23,7 @@ export const MAX_YEAR = 2199;
 // The table extends beyond the valid years, for look-back and 50-year projections.
 const TABLE_FIRST_YEAR = MIN_YEAR - 2;
 const TABLE_LAST_YEAR = MAX_YEAR + 55;
-const MEAN_MONTH_LENGTH = 365.2425 / 12;
+export const MEAN_MONTH_LENGTH = 365.2425 / 12;
 
 function buildMonthStarts(): number[] {
   const listMonthLengths = (year: number) =>

@@ -11,6 +11,7 @@ const COMPACT_UNITS = [
   { minorUnits: 1e11, suffix: 'bn' },
 ];
 const LARGEST_COMPACT_UNIT = { minorUnits: 1e14, suffix: 'tn' };
+const MAX_UNABBREVIATED = 99_999_00;
 
 function formatSign(amount: number, showsPlus = false): string {
   if (amount < 0) return MINUS_SIGN;
@@ -59,6 +60,12 @@ export function createMoneyFormat(locale: string, currency: string) {
     return `${String(tenths).slice(0, -1)}${decimalMark}${tenths % 10}${suffix}`;
   }
 
+  function formatRoundedMagnitude(magnitude: number): string {
+    if (magnitude > 0 && magnitude < 1_00) return formatDecimal(formatDecimalMoney(magnitude));
+    if (magnitude <= MAX_UNABBREVIATED) return integerFormat.format(scaleMoney(magnitude, 1, 100));
+    return formatCompactMagnitude(magnitude);
+  }
+
   return {
     currency,
     decimalMark,
@@ -72,9 +79,12 @@ export function createMoneyFormat(locale: string, currency: string) {
     /** "1.5k": rounded, with no symbol. */
     formatCompactMoney: (amount: number) =>
       formatSign(amount) + formatCompactMagnitude(Math.abs(amount)),
-    /** "+1.5k". */
-    formatSignedCompactMoney: (amount: number) =>
-      formatSign(amount, true) + formatCompactMagnitude(Math.abs(amount)),
+    /** "1,235": at most five digits, with no symbol. An amount under 1 keeps its decimals. */
+    formatRoundedMoney: (amount: number) =>
+      formatSign(amount) + formatRoundedMagnitude(Math.abs(amount)),
+    /** "+1,235". */
+    formatSignedRoundedMoney: (amount: number) =>
+      formatSign(amount, true) + formatRoundedMagnitude(Math.abs(amount)),
     /** "19.9%". */
     formatRate: (rate: string) => `${formatDecimal(rate)}%`,
   };

@@ -1,11 +1,16 @@
 export { accounts } from './accounts';
 export { budgets } from './budgets';
+export { calendar } from './calendar';
 export { categories } from './categories';
 export { chart } from './chart';
 export { common } from './common';
+export { compare } from './compare';
 export { csv } from './csv';
 export { csvImport } from './csvImport';
 export { debtSummaries } from './debtSummaries';
+export { dayDetail } from './dayDetail';
+export { debtSummaries } from './debtSummaries';
+export { forecast } from './forecast';
 export { items } from './items';
 export { lock } from './lock';
 export { posting } from './posting';

@@ -1,0 +1,42 @@
+import { useTranslation } from 'react-i18next';
+import { getBalanceTone, getCashflowTone } from '../../../components/ui/amountTones';
+import { Card } from '../../../components/ui/Card';
+import { Figure } from '../../../components/ui/Figure';
+import { getMonthRange } from '../../../domain/day';
+import { summariseRange } from '../../../engine/viewSummary';
+import { useFormat } from '../../../i18n/format';
+import { useAppSelector } from '../../../state/hooks';
+import { selectForecastView } from '../../../state/selectors/forecastSelectors';
+
+export function MonthSummary({ monthIndex }: { monthIndex: number }) {
+  const { t } = useTranslation();
+  const { formatMoney, formatSignedMoney } = useFormat();
+  const view = useAppSelector(selectForecastView);
+  const month = getMonthRange(monthIndex);
+  const summary = summariseRange(view, month);
+  if (!summary) return null;
+
+  const { net, lowestBalance, closingBalance } = summary;
+  const hasPastDays = month.first < view.projection.today;
+  return (
+    <Card className="flex-row gap-1 p-4">
+      <Figure
+        label={t(hasPastDays ? 'calendar.summary.remainingNet' : 'calendar.summary.net')}
+        value={formatSignedMoney(net)}
+        tone={getCashflowTone(net)}
+      />
+      <Figure
+        align="center"
+        label={t('calendar.summary.lowest')}
+        value={formatMoney(lowestBalance)}
+        tone={getBalanceTone(lowestBalance)}
+      />
+      <Figure
+        align="end"
+        label={t('calendar.summary.closing')}
+        value={formatMoney(closingBalance)}
+        tone={getBalanceTone(closingBalance)}
+      />
+    </Card>
+  );
+}

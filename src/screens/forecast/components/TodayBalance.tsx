@@ -1,0 +1,22 @@
+import { useTranslation } from 'react-i18next';
+import { getBalances } from '../../../engine/series';
+import { getStartingBalance, getViewRange } from '../../../engine/viewSummary';
+import { useAppSelector } from '../../../state/hooks';
+import { selectForecastView } from '../../../state/selectors/forecastSelectors';
+import { HeadlineBalance } from '../../shared/HeadlineBalance';
+
+/** The balance that the forecast starts from. */
+export function TodayBalance() {
+  const { t } = useTranslation();
+  const view = useAppSelector(selectForecastView);
+  const date = getViewRange(view).first;
+  const isToday = date === view.projection.today;
+  const balance = getStartingBalance(view);
+  const closingBalance = getBalances(view, date)?.expected ?? balance;
+  const label = isToday ? t('forecast.balance.today') : t('forecast.balance.onDate', { date });
+  const caption =
+    isToday && closingBalance !== balance
+      ? t('forecast.balance.endOfToday', { amount: closingBalance })
+      : undefined;
+  return <HeadlineBalance label={label} balance={balance} caption={caption} />;
+}
