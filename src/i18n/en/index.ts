@@ -7,7 +7,6 @@ export { common } from './common';
 export { compare } from './compare';
 export { csv } from './csv';
 export { csvImport } from './csvImport';
-export { debtSummaries } from './debtSummaries';
 export { dayDetail } from './dayDetail';
 export { debtSummaries } from './debtSummaries';
 export { forecast } from './forecast';
