@@ -1,9 +1,8 @@
-import { getEarlierDay, MAX_DAY, type Day } from '../domain/day';
+import { getEarlierDay, type Day } from '../domain/day';
 import { groupBy } from '../domain/groupBy';
 import { isInScenario, type Plan } from '../domain/plan';
 import type { Budget, DebtEvent, Item, ItemChange, Settlement, Spend } from '../domain/records';
 import { getBudgetPeriod, getBudgetPeriodIndex } from './budgets/periods';
-import { filterByDate } from './dayRange';
 import { groupChangesByItem } from './schedule/occurrences';
 
 type Groups<T> = ReadonlyMap<string | undefined, readonly T[]>;
@@ -24,19 +23,38 @@ export interface ForecastContext {
   readonly settlementsBySource: Groups<Settlement>;
 }
 
+/** Indexes the spends since the earliest balance date, and those of the budget periods since. */
+function indexSpends({ accounts, budgets, spends }: Plan, today: Day) {
+  const earliestDay = accounts
+    .filter((account) => !account.archived)
+    .reduce((day, account) => getEarlierDay(day, account.balanceDate), today);
+  const periodStartByBudget = new Map<string | undefined, Day>(
+    budgets.map((budget) => [
+      budget.id,
+      getBudgetPeriod(budget, getBudgetPeriodIndex(budget, earliestDay)).first,
+    ]),
+  );
+  const first = Array.from(periodStartByBudget.values()).reduce(getEarlierDay, earliestDay);
+  const accountSpends: Spend[] = [];
+  const budgetSpends: Spend[] = [];
+  for (let index = 0; index < spends.length; index++) {
+    const spend = spends[index]!;
+    if (spend.date < first) continue;
+    if (spend.date >= earliestDay) accountSpends.push(spend);
+    const periodStart = periodStartByBudget.get(spend.budgetId);
+    if (periodStart !== undefined && spend.date >= periodStart) budgetSpends.push(spend);
+  }
+  return {
+    spendsByAccount: groupBy(accountSpends, (spend) => spend.accountId),
+    spendsByBudget: groupBy(budgetSpends, (spend) => spend.budgetId),
+  };
+}
+
 /** Indexes `plan`. An undefined `scenarioId` selects the baseline. */
 export function createContext(plan: Plan, today: Day, scenarioId?: string): ForecastContext {
   const items = plan.items.filter((item) => isInScenario(item, scenarioId));
   const transfers = items.filter((item) => item.kind === 'transfer');
   const events = plan.debtEvents.filter((event) => isInScenario(event, scenarioId));
-  const earliestBalanceDate = plan.accounts
-    .filter((account) => !account.archived)
-    .reduce((day, account) => getEarlierDay(day, account.balanceDate), today);
-  const earliestPeriodStart = plan.budgets
-    .map((budget) => getBudgetPeriod(budget, getBudgetPeriodIndex(budget, earliestBalanceDate)))
-    .reduce((day, period) => getEarlierDay(day, period.first), earliestBalanceDate);
-  const budgetSpends = filterByDate(plan.spends, { first: earliestPeriodStart, last: MAX_DAY });
-  const accountSpends = filterByDate(budgetSpends, { first: earliestBalanceDate, last: MAX_DAY });
   return {
     plan,
     today,
@@ -45,8 +63,7 @@ export function createContext(plan: Plan, today: Day, scenarioId?: string): Fore
     transfersByDestination: groupBy(transfers, (item) => item.toAccountId),
     changesByItem: groupChangesByItem(plan.itemChanges, scenarioId),
     budgetsByAccount: groupBy(plan.budgets, (budget) => budget.accountId),
-    spendsByAccount: groupBy(accountSpends, (spend) => spend.accountId),
-    spendsByBudget: groupBy(budgetSpends, (spend) => spend.budgetId),
+    ...indexSpends(plan, today),
     eventsByDebt: groupBy(events, (event) => event.debtId),
     settlementsBySource: groupBy(plan.settlements, (settlement) => settlement.sourceId),
   };

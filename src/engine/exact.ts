@@ -19,12 +19,17 @@ export function guardExact(minorUnits: number): Money {
 
 export type RateCalculator = (minorUnits: number) => Money;
 
-/** Returns a function that computes `rate` percent of a value over `divisor`, rounded once. */
-export function createPercentCalculator(rate: Rate, divisor = 1): RateCalculator {
+/** Parses `rate` into a ratio: 2.5 is 25 / 1000. The ratio is exact if both are safe integers. */
+export function parseRate(rate: Rate) {
   const percent = new ExactDecimal(rate);
   const scale = `1e${percent.decimalPlaces()}`;
-  const numerator = percent.times(scale).toNumber();
-  const denominator = Number(scale) * 100 * divisor;
+  return { percent, numerator: percent.times(scale).toNumber(), denominator: Number(scale) * 100 };
+}
+
+/** Returns a function that computes `rate` percent of a value over `divisor`, rounded once. */
+export function createPercentCalculator(rate: Rate, divisor = 1): RateCalculator {
+  const { percent, numerator, denominator: rateDenominator } = parseRate(rate);
+  const denominator = rateDenominator * divisor;
   if (Number.isSafeInteger(numerator) && Number.isSafeInteger(denominator)) {
     return (minorUnits) => scaleMoney(minorUnits, numerator, denominator);
   }

@@ -6,7 +6,7 @@ import type { Item, Spend } from '../domain/records';
 import { filterByDate } from './dayRange';
 import { guardExact } from './exact';
 import { sortNewestFirst } from './ordering';
-import { groupChangesByItem, visitOccurrences } from './schedule/occurrences';
+import { groupChangesByItem, listOccurrences } from './schedule/occurrences';
 
 export type SpendingEntry = { readonly date: Day; readonly amount: Money } & (
   | { readonly kind: 'spend'; readonly source: Spend }
@@ -45,8 +45,8 @@ function listEntries(plan: SpendingRecords, today: Day, range: DayRange): Spendi
     .filter((item) => item.scenarioId === undefined)
     .filter((item) => item.kind !== 'transfer' && item.direction === 'out')
     .forEach((source) => {
-      visitOccurrences(source, changesByItem.get(source.id) ?? [], elapsed, (date, amounts) => {
-        const amount = amounts.expected;
+      const changes = changesByItem.get(source.id) ?? [];
+      listOccurrences(source, changes, elapsed).forEach(({ date, expected: amount }) => {
         if (amount !== 0) entries.push({ kind: 'item', source, date, amount });
       });
     });

@@ -2,7 +2,7 @@ import type { Day, DayRange } from '../../domain/day';
 import { toMoney, type Money } from '../../domain/money';
 import type { Account } from '../../domain/records';
 import { getSettledDates, type ForecastContext } from '../context';
-import { countDays, filterByDate, intersectRanges } from '../dayRange';
+import { filterByDate, intersectRanges } from '../dayRange';
 import type { DebtProjection } from '../debts/projectDebt';
 import { getSeriesRange } from '../series';
 import type { AccountProjection } from './projectAccount';
@@ -43,13 +43,13 @@ export function listAccountPostings(
   const { account, interestPostings } = projection;
   const accountId = account.id;
   const days = intersectRanges(range, getSeriesRange(projection));
-  if (countDays(days) === 0) return [];
-
   const postings: Posting[] = [];
   listPostingStreams(context, accountId, days, debts).forEach((stream) => {
-    const { origin, isInflow } = stream;
+    const { origin, isInflow, table } = stream;
     const settledDates = getSettledDates(context, accountId, origin.source.id);
-    stream.visitPostings((date, { expected }, scheduledDate) => {
+    table.dates.forEach((date, row) => {
+      const expected = table.expected[row]!;
+      const scheduledDate = table.scheduledDates[row]!;
       if (expected === 0 && origin.kind !== 'item' && origin.kind !== 'transfer') return;
       const amount = toMoney(isInflow ? expected : -expected);
       const status = settledDates.has(date) ? 'settled' : 'counted';

@@ -1,11 +1,11 @@
-import type { Day, DayRange } from '../../domain/day';
-import type { Money } from '../../domain/money';
+import type { DayRange } from '../../domain/day';
 import type { Budget, Debt, Item, Spend } from '../../domain/records';
-import { visitBudgetShares } from '../budgets/shares';
+import { tabulateBudgetShares } from '../budgets/shares';
 import type { ForecastContext } from '../context';
-import { filterByDate } from '../dayRange';
+import { filterByDate, listDays } from '../dayRange';
 import type { DebtProjection } from '../debts/projectDebt';
-import { visitOccurrences, type PostingVisitor } from '../schedule/occurrences';
+import { createFixedTable, type PostingTable } from '../postingTable';
+import { tabulateOccurrences } from '../schedule/occurrences';
 
 /** The record that a posting comes from. A settlement of the posting refers to `source.id`. */
 export type PostingOrigin =
@@ -18,11 +18,7 @@ export type PostingOrigin =
 export interface PostingStream {
   readonly origin: PostingOrigin;
   readonly isInflow: boolean;
-  readonly visitPostings: (visit: PostingVisitor) => void;
-}
-
-function visitFixedAmount(visit: PostingVisitor, date: Day, amount: Money): void {
-  visit(date, { low: amount, expected: amount, high: amount }, date);
+  readonly table: PostingTable;
 }
 
 /** Creates the stream of `item` as seen from `accountId`, which for a transfer is either end. */
@@ -37,15 +33,12 @@ export function createItemStream(
   return {
     origin: { kind: isTransfer ? 'transfer' : 'item', source: item },
     isInflow: isTransfer ? item.toAccountId === accountId : item.direction === 'in',
-    visitPostings: (visit) => visitOccurrences(item, changes, range, visit),
+    table: tabulateOccurrences(item, changes, range),
   };
 }
 
-function createOutflowStream(
-  origin: PostingOrigin,
-  visitPostings: PostingStream['visitPostings'],
-): PostingStream {
-  return { origin, isInflow: false, visitPostings };
+function createOutflowStream(origin: PostingOrigin, table: PostingTable): PostingStream {
+  return { origin, isInflow: false, table };
 }
 
 /** Lists the items of an account, with the transfers into it. */
@@ -64,26 +57,36 @@ export function listPostingStreams(
   range: DayRange,
   debts: readonly DebtProjection[],
 ): PostingStream[] {
+  if (range.last < range.first) return [];
   const items = listAccountItems(context, accountId).map((item) =>
     createItemStream(context, item, accountId, range),
   );
   const debtPayments = debts
     .filter(({ debt }) => debt.accountId === accountId)
-    .map(({ debt, rows }) =>
-      createOutflowStream({ kind: 'debtPayment', source: debt }, (visit) =>
-        filterByDate(rows, range).forEach((row) => visitFixedAmount(visit, row.date, row.payment)),
-      ),
-    );
+    .map(({ debt, rows }) => {
+      const dueRows = filterByDate(rows, range);
+      const dates = dueRows.map((row) => row.date);
+      const payments = dueRows.map((row) => row.payment);
+      return createOutflowStream(
+        { kind: 'debtPayment', source: debt },
+        createFixedTable(dates, payments),
+      );
+    });
   const spends = filterByDate(context.spendsByAccount.get(accountId) ?? [], range).map((spend) =>
-    createOutflowStream({ kind: 'spend', source: spend }, (visit) =>
-      visitFixedAmount(visit, spend.date, spend.amount),
+    createOutflowStream(
+      { kind: 'spend', source: spend },
+      createFixedTable([spend.date], [spend.amount]),
     ),
   );
-  const budgetShares = (context.budgetsByAccount.get(accountId) ?? []).map((budget) =>
-    createOutflowStream({ kind: 'budgetShare', source: budget }, (visit) => {
-      const budgetSpends = context.spendsByBudget.get(budget.id) ?? [];
-      visitBudgetShares(budget, budgetSpends, context.today, range, visit);
-    }),
-  );
+  const budgets = context.budgetsByAccount.get(accountId) ?? [];
+  const days = budgets.length > 0 ? listDays(range) : [];
+  const budgetShares = budgets.map((budget) => {
+    const budgetSpends = context.spendsByBudget.get(budget.id) ?? [];
+    const shares = tabulateBudgetShares(budget, budgetSpends, context.today, range);
+    return createOutflowStream(
+      { kind: 'budgetShare', source: budget },
+      { dates: days, scheduledDates: days, ...shares },
+    );
+  });
   return items.concat(debtPayments, spends, budgetShares);
 }

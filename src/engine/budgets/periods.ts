@@ -31,3 +31,19 @@ export function getBudgetPeriodIndex(budget: BudgetCycle, day: Day): number {
   const estimate = Math.floor((getMonthIndex(day) - getMonthIndex(budget.start)) / count);
   return getPeriodStart(budget, estimate) <= day ? estimate : estimate - 1;
 }
+
+/** Lists the periods from `firstIndex` through the one that contains `lastDay`. */
+export function listBudgetPeriods(
+  budget: BudgetCycle,
+  firstIndex: number,
+  lastDay: Day,
+): DayRange[] {
+  const periods: DayRange[] = [];
+  let first = getPeriodStart(budget, firstIndex);
+  while (first <= lastDay) {
+    const nextFirst = getPeriodStart(budget, firstIndex + periods.length + 1);
+    periods.push({ first, last: addDays(nextFirst, -1) });
+    first = nextFirst;
+  }
+  return periods;
+}

@@ -1,29 +1,32 @@
-import { getEarlierDay, getLaterDay, type Day, type DayRange } from '../../domain/day';
-import { scaleMoney, toMoney, type Money } from '../../domain/money';
+import { getLaterDay, type Day, type DayRange } from '../../domain/day';
+import type { Money } from '../../domain/money';
 import type { Budget, Spend } from '../../domain/records';
 import { countDays } from '../dayRange';
-import type { AmountRange } from '../schedule/amounts';
-import type { PostingVisitor } from '../schedule/occurrences';
-import { getBudgetPeriod, getBudgetPeriodIndex } from './periods';
+import { createAmountColumns, type AmountColumns } from '../postingTable';
+import { getBudgetPeriod, getBudgetPeriodIndex, listBudgetPeriods } from './periods';
 
-/** Splits `amount` into `dayCount` shares that add up to it exactly. */
-function spreadAmount(amount: number, dayCount: number): Money[] {
-  const shares: Money[] = [];
-  let booked = 0;
-  for (let dayNumber = 1; dayNumber <= dayCount; dayNumber++) {
-    const cumulative = scaleMoney(amount, dayNumber, dayCount);
-    shares.push(toMoney(cumulative - booked));
-    booked = cumulative;
+/**
+ * Splits `amount` into shares whose running total on day k is `amount * k / dayCount`, rounded half
+ * up. The remainder is carried from day to day in units of 1 / `dayCount`, starting from a half.
+ */
+function spreadAmount(amount: number, dayCount: number): Float64Array {
+  const shares = new Float64Array(dayCount);
+  const remainder = amount % dayCount;
+  const quotient = (amount - remainder) / dayCount;
+  let carry = Math.floor(dayCount / 2);
+  for (let index = 0; index < dayCount; index++) {
+    carry += remainder;
+    shares[index] = carry < dayCount ? quotient : quotient + 1;
+    if (carry >= dayCount) carry -= dayCount;
   }
   return shares;
 }
 
-function spreadBudget(budget: Budget, spent: number, dayCount: number): AmountRange[] {
-  const spreadRemainder = (amount: Money) => spreadAmount(Math.max(0, amount - spent), dayCount);
-  const shares = spreadRemainder(budget.amount);
-  const lows = budget.low === undefined ? shares : spreadRemainder(budget.low);
-  const highs = budget.high === undefined ? shares : spreadRemainder(budget.high);
-  return shares.map((expected, index) => ({ low: lows[index]!, expected, high: highs[index]! }));
+/** Copies `source` into `target` at `offset`, leaving out what falls beyond either end. */
+function copyOverlap(source: Float64Array, target: Float64Array, offset: number): void {
+  const capacity = target.length - offset;
+  if (offset >= 0 && source.length <= capacity) target.set(source, offset);
+  else target.set(source.subarray(Math.max(0, -offset), capacity), Math.max(0, offset));
 }
 
 /** Totals `spends` by period index, from period `firstIndex` on. */
@@ -39,33 +42,36 @@ function sumSpendsByPeriod(budget: Budget, spends: readonly Spend[], firstIndex:
 }
 
 /**
- * Visits the daily shares of `budget` within `range`. A period without `spends` spreads its amount
- * over all its days; one with spends spreads the remainder over its days from `today` on.
+ * Tabulates the share of `budget` for every day of `range`. A period without `spends` spreads its
+ * amount over all its days; one with spends spreads the remainder over its days from `today` on.
+ * Other days have a share of 0.
  */
-export function visitBudgetShares(
+export function tabulateBudgetShares(
   budget: Budget,
   spends: readonly Spend[],
   today: Day,
   range: DayRange,
-  visit: PostingVisitor,
-): void {
+): AmountColumns {
   const firstIndex = Math.max(0, getBudgetPeriodIndex(budget, range.first));
-  const lastIndex = getBudgetPeriodIndex(budget, range.last);
+  const periods = listBudgetPeriods(budget, firstIndex, range.last);
   const spentByPeriod = sumSpendsByPeriod(budget, spends, firstIndex);
-  const unspentSharesByDayCount: Record<number, AmountRange[]> = {};
 
-  for (let periodIndex = firstIndex; periodIndex <= lastIndex; periodIndex++) {
-    const period = getBudgetPeriod(budget, periodIndex);
-    const spent = spentByPeriod.get(periodIndex);
-    const first = spent === undefined ? period.first : getLaterDay(period.first, today);
-    const dayCount = countDays({ first, last: period.last });
-    const shares =
-      spent === undefined
-        ? (unspentSharesByDayCount[dayCount] ??= spreadBudget(budget, 0, dayCount))
-        : spreadBudget(budget, spent, dayCount);
-    const last = getEarlierDay(period.last, range.last);
-    for (let day = getLaterDay(first, range.first); day <= last; day++) {
-      visit(day, shares[day - first]!, day);
-    }
+  function createColumn(amount: Money): Float64Array {
+    const column = new Float64Array(countDays(range));
+    const fullSharesByDayCount: Float64Array[] = [];
+    periods.forEach(({ first: periodFirst, last }, offset) => {
+      const spent = spentByPeriod.get(firstIndex + offset);
+      const first = spent === undefined ? periodFirst : getLaterDay(periodFirst, today);
+      const dayCount = last - first + 1;
+      if (dayCount <= 0 || first > range.last) return;
+      const shares =
+        spent === undefined
+          ? (fullSharesByDayCount[dayCount] ??= spreadAmount(amount, dayCount))
+          : spreadAmount(Math.max(0, amount - spent), dayCount);
+      copyOverlap(shares, column, first - range.first);
+    });
+    return column;
   }
+
+  return createAmountColumns(budget.amount, budget, createColumn);
 }

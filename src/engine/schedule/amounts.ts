@@ -1,53 +1,42 @@
-import { addMonths, getMonthIndex, type Day } from '../../domain/day';
-import { ExactDecimal, roundToMoney, scaleMoney, type Money } from '../../domain/money';
-import type { Item, ItemChange } from '../../domain/records';
-import { guardExact } from '../exact';
-import { createChangeFinder } from './changes';
+import type Decimal from 'decimal.js';
+import { roundToMoney, scaleMoney, type Money } from '../../domain/money';
+import type { Item } from '../../domain/records';
+import { parseRate } from '../exact';
 
-/** Unsigned amounts. One that outgrows exact arithmetic is NaN. */
-export interface AmountRange {
-  readonly low: Money;
-  readonly expected: Money;
-  readonly high: Money;
-}
+/** Gives one of an item's amounts when its expected amount is `amount`, after `riseCount` rises. */
+type AmountCalculator = (original: Money, amount: Money, riseCount: number) => Money;
 
-function countRisesThrough({ riseFrom }: Item, day: Day): number {
-  if (riseFrom === undefined || day < riseFrom) return 0;
-  const yearCount = Math.floor((getMonthIndex(day) - getMonthIndex(riseFrom)) / 12);
-  return addMonths(riseFrom, yearCount * 12) <= day ? yearCount + 1 : yearCount;
-}
-
-function calculateAmounts(item: Item, amount: Money, riseCount: number): AmountRange {
-  const growth =
-    riseCount > 0 && new ExactDecimal(item.risePercent ?? 0).dividedBy(100).plus(1).pow(riseCount);
-  const scale = (value = item.expected) =>
-    guardExact(
-      growth
-        ? roundToMoney(growth.times(amount).times(value).dividedBy(item.expected))
-        : scaleMoney(value, amount, item.expected),
-    );
-  return { low: scale(item.low), expected: scale(), high: scale(item.high) };
+/** Returns a memoised function from a number of rises of `percent` to their compound factor. */
+function createGrowthCalculator(percent: Decimal): (riseCount: number) => Decimal {
+  const factors: Decimal[] = [];
+  return (riseCount) => {
+    const yearly = (factors[1] ??= percent.dividedBy(100).plus(1));
+    return (factors[riseCount] ??= factors[riseCount - 1]?.times(yearly) ?? yearly.pow(riseCount));
+  };
 }
 
 /**
- * Returns a function from an unshifted date to the amounts of `item` after `changes` and rises, or
- * undefined while it is paused. It must be called with non-decreasing days.
+ * Scales an original low, expected or high amount and raises it together, then rounds once. The
+ * factor is a ratio of integers for as long as those are exact, which is much faster on Hermes.
  */
-export function createAmountResolver(
-  item: Item,
-  changes: readonly ItemChange[],
-): (day: Day) => AmountRange | undefined {
-  const findChange = createChangeFinder(changes);
-  let cached: { amount: Money; riseCount: number; amounts: AmountRange } | undefined;
-  return (day) => {
-    const change = findChange(day);
-    if (change?.type === 'pause') return undefined;
-    const amount = change?.amount ?? item.expected;
-    const riseCount =
-      countRisesThrough(item, day) - (change ? countRisesThrough(item, change.from) : 0);
-    if (cached?.amount !== amount || cached.riseCount !== riseCount) {
-      cached = { amount, riseCount, amounts: calculateAmounts(item, amount, riseCount) };
+export function createAmountCalculator({ expected, risePercent }: Item): AmountCalculator {
+  if (risePercent === undefined)
+    return (original, amount) => scaleMoney(original, amount, expected);
+  const rise = parseRate(risePercent);
+  const getGrowth = createGrowthCalculator(rise.percent);
+
+  return (original, amount, riseCount) => {
+    const isScaled = amount !== expected;
+    let numerator = isScaled ? amount : 1;
+    let denominator = isScaled ? expected : 1;
+    for (let riseIndex = 0; riseIndex < riseCount; riseIndex++) {
+      numerator *= rise.denominator + rise.numerator;
+      denominator *= rise.denominator;
     }
-    return cached.amounts;
+    if (Number.isSafeInteger(original * numerator) && Number.isSafeInteger(denominator)) {
+      return scaleMoney(original, numerator, denominator);
+    }
+    const raised = getGrowth(riseCount).times(original);
+    return roundToMoney(isScaled ? raised.times(amount).dividedBy(expected) : raised);
   };
 }

@@ -2,6 +2,12 @@ import type { Day } from '../../domain/day';
 import type { ItemChange } from '../../domain/records';
 import { compareIds } from '../ordering';
 
+interface ChangeInForce {
+  readonly change: ItemChange | undefined;
+  /** The result is the same for every day through this one. */
+  readonly validThrough: number;
+}
+
 /** Pops the changes that ended before `day`, and returns the latest one still in force. */
 function findLatestInForce(stack: ItemChange[], day: Day): ItemChange | undefined {
   while (stack.length > 0) {
@@ -16,9 +22,7 @@ function findLatestInForce(stack: ItemChange[], day: Day): ItemChange | undefine
  * Returns a function that finds the change that governs a day: any pause, else the scenario's
  * latest amount change, else the baseline's. It must be called with non-decreasing days.
  */
-export function createChangeFinder(
-  changes: readonly ItemChange[],
-): (day: Day) => ItemChange | undefined {
+export function createChangeFinder(changes: readonly ItemChange[]): (day: Day) => ChangeInForce {
   const sorted = changes.slice().sort((a, b) => a.from - b.from || compareIds(a, b));
   const pauses: ItemChange[] = [];
   const scenarioAmounts: ItemChange[] = [];
@@ -32,10 +36,11 @@ export function createChangeFinder(
       else if (change.scenarioId === undefined) baselineAmounts.push(change);
       else scenarioAmounts.push(change);
     }
-    return (
+    const change =
       findLatestInForce(pauses, day) ??
       findLatestInForce(scenarioAmounts, day) ??
-      findLatestInForce(baselineAmounts, day)
-    );
+      findLatestInForce(baselineAmounts, day);
+    const nextFrom = sorted[nextIndex]?.from ?? Infinity;
+    return { change, validThrough: Math.min(change?.until ?? Infinity, nextFrom - 1) };
   };
 }

@@ -7,19 +7,25 @@ import {
   type DayRange,
 } from '../../domain/day';
 import { groupBy } from '../../domain/groupBy';
+import { toMoney, type Money } from '../../domain/money';
 import { isInScenario } from '../../domain/plan';
 import type { Item, ItemChange } from '../../domain/records';
-import { createAmountResolver, type AmountRange } from './amounts';
+import { guardExact } from '../exact';
+import { createAmountColumns, type PostingTable } from '../postingTable';
+import { listAmountRuns } from './amountRuns';
+import { createAmountCalculator } from './amounts';
 import { listScheduledDays, type Schedule } from './scheduledDays';
 
-export interface Occurrence extends AmountRange {
+/** Amounts are unsigned, after changes and rises. One that is too large to be exact is NaN. */
+export interface Occurrence {
   /** The posting date, after any weekend shift. Settlements refer to it. */
   readonly date: Day;
   /** The unshifted date. Changes, rises and `end` refer to it. */
   readonly scheduledDate: Day;
+  readonly low: Money;
+  readonly expected: Money;
+  readonly high: Money;
 }
-
-export type PostingVisitor = (date: Day, amounts: AmountRange, scheduledDate: Day) => void;
 
 const FRIDAY = 5;
 const NEXT_MONDAY = 8;
@@ -32,6 +38,18 @@ function shiftWeekend(day: Day, weekendShift: Schedule['weekendShift']): Day {
   return addDays(day, (weekendShift === 'earlier' ? FRIDAY : NEXT_MONDAY) - weekday);
 }
 
+/** Lists the unshifted dates of the occurrences that post within `range`. */
+function listDaysPostingWithin(schedule: Schedule, range: DayRange): Day[] {
+  const { weekendShift } = schedule;
+  if (!weekendShift) return listScheduledDays(schedule, range);
+  const { first, last } = range;
+  const padded = { first: addDays(first, -MAX_SHIFT_DAYS), last: addDays(last, MAX_SHIFT_DAYS) };
+  return listScheduledDays(schedule, padded).filter((day) => {
+    const date = shiftWeekend(day, weekendShift);
+    return date >= first && date <= last;
+  });
+}
+
 /** Groups by item id the changes that apply under `scenarioId`. */
 export function groupChangesByItem(
   itemChanges: readonly ItemChange[],
@@ -42,37 +60,50 @@ export function groupChangesByItem(
 }
 
 /**
- * Visits, in date order, each occurrence of `item` whose posting date is within `range`.
- * `changes` are the item's own, under one scenario. Paused occurrences are skipped.
+ * Tabulates the occurrences of `item` whose posting date is within `range`, without the paused
+ * ones. `changes` are the item's own, under one scenario.
  */
-export function visitOccurrences(
+export function tabulateOccurrences(
   item: Item,
   changes: readonly ItemChange[],
-  { first, last }: DayRange,
-  visit: PostingVisitor,
-): void {
+  range: DayRange,
+): PostingTable {
   const { weekendShift } = item;
-  const resolveAmounts = createAmountResolver(item, changes);
-  const padded = { first: addDays(first, -MAX_SHIFT_DAYS), last: addDays(last, MAX_SHIFT_DAYS) };
-  listScheduledDays(item, padded).forEach((scheduledDate) => {
-    const date = weekendShift ? shiftWeekend(scheduledDate, weekendShift) : scheduledDate;
-    if (date < first || date > last) return;
-    const amounts = resolveAmounts(scheduledDate);
-    if (amounts) visit(date, amounts, scheduledDate);
-  });
+  const runs = listAmountRuns(item, changes, listDaysPostingWithin(item, range));
+  const scheduledDates = ([] as Day[]).concat(...runs.map((run) => run.scheduledDates));
+  const calculateAmount = createAmountCalculator(item);
+
+  function createColumn(original: Money): Float64Array {
+    const column = new Float64Array(scheduledDates.length);
+    let offset = 0;
+    runs.forEach(({ amount, riseCount, scheduledDates: { length } }) => {
+      const value = guardExact(calculateAmount(original, amount, riseCount));
+      column.fill(value, offset, offset + length);
+      offset += length;
+    });
+    return column;
+  }
+
+  const dates = weekendShift
+    ? scheduledDates.map((day) => shiftWeekend(day, weekendShift))
+    : scheduledDates;
+  return { dates, scheduledDates, ...createAmountColumns(item.expected, item, createColumn) };
 }
 
-/** Lists what `visitOccurrences` visits. */
+/** Lists the rows of `tabulateOccurrences`. */
 export function listOccurrences(
   item: Item,
   changes: readonly ItemChange[],
   range: DayRange,
 ): Occurrence[] {
-  const occurrences: Occurrence[] = [];
-  visitOccurrences(item, changes, range, (date, { low, expected, high }, scheduledDate) => {
-    occurrences.push({ date, scheduledDate, low, expected, high });
-  });
-  return occurrences;
+  const { dates, scheduledDates, low, expected, high } = tabulateOccurrences(item, changes, range);
+  return dates.map((date, index) => ({
+    date,
+    scheduledDate: scheduledDates[index]!,
+    low: toMoney(low[index]!),
+    expected: toMoney(expected[index]!),
+    high: toMoney(high[index]!),
+  }));
 }
 
 /** Returns the first `count` results of `list` within `range`, by searching growing prefixes. */

@@ -11,6 +11,7 @@ import {
   type DayRange,
 } from '../../domain/day';
 import type { Item } from '../../domain/records';
+import { listDays } from '../dayRange';
 
 /** The fields of an item that determine its dates. */
 export type Schedule = Pick<
@@ -44,11 +45,7 @@ function stepToMinimum(origin: number, step: number, minimum: number): number {
 }
 
 function listIntervalDays(start: Day, dayStep: number, { first, last }: DayRange): Day[] {
-  const days: Day[] = [];
-  for (let day = stepToMinimum(start, dayStep, first); day <= last; day += dayStep) {
-    days.push(day as Day);
-  }
-  return days;
+  return listDays({ first: stepToMinimum(start, dayStep, first) as Day, last }, dayStep);
 }
 
 function listAnchorDays(start: Day, monthStep: number, anchor: MonthAnchor, range: DayRange) {
@@ -61,6 +58,17 @@ function listAnchorDays(start: Day, monthStep: number, anchor: MonthAnchor, rang
     month += monthStep;
   }
   return days;
+}
+
+/** Merges two ascending lists. Sorting their concatenation is several times slower on Hermes. */
+function mergeAscending(left: readonly Day[], right: readonly Day[]): Day[] {
+  const merged: Day[] = [];
+  let rightIndex = 0;
+  left.forEach((day) => {
+    while ((right[rightIndex] ?? Infinity) < day) merged.push(right[rightIndex++]!);
+    merged.push(day);
+  });
+  return merged.concat(right.slice(rightIndex));
 }
 
 /**
@@ -78,7 +86,7 @@ export function listScheduledDays(schedule: Schedule, range: DayRange): Day[] {
   const monthStep = scheduleUnit === 'year' ? scheduleEvery * 12 : scheduleEvery;
   const days = listAnchorDays(start, monthStep, createPrimaryAnchor(schedule), active);
   if (scheduleSecondDay === undefined) return days;
-  return days.concat(listMonthlyDays(scheduleSecondDay, active)).sort((a, b) => a - b);
+  return mergeAscending(days, listMonthlyDays(scheduleSecondDay, active));
 }
 
 /** Lists `dayOfMonth` of every month within `range`, clamped to each month's length. */
