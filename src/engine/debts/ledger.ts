@@ -23,6 +23,10 @@ export class DebtLedger {
     this.firstUnaccruedDay = accrualStart;
   }
 
+  getFreeBalance(): Money {
+    return toMoney(this.balance - this.bearingBalance);
+  }
+
   addBearing(amount: number): void {
     this.balance += amount;
     this.bearingBalance += amount;

@@ -39,6 +39,12 @@ describe('interest-free purchases', () => {
     expect(getRemainders(debt)).toEqual({ 'event-0': 100_00, 'event-1': 70_00 });
   });
 
+  it('are reported on each row as they stand before its payment', () => {
+    const purchase = { date: TODAY, amount: '300.00', interestFreeUntil: '2027-02-15' };
+    const { rows } = projectOneDebt({ balance: '70.00' }, [purchase]);
+    expect(rows.map((row) => row.interestFree)).toEqual([300_00, 270_00, 0, 0]);
+  });
+
   it('from before balanceDate keep their part of the balance free', () => {
     const purchase = { date: '2026-11-01', amount: '400.00', interestFreeUntil: '2027-06-30' };
     expect(formatDebtRows(projectOneDebt({ apr: '36.5' }, [purchase]))).toEqual([
