@@ -15,7 +15,8 @@ function getRiseDate({ riseFrom }: Item, riseIndex: number): number {
   return riseFrom === undefined ? Infinity : addMonths(riseFrom, riseIndex * 12);
 }
 
-function countRisesThrough(item: Item, day: Day): number {
+/** Counts the rises of `item` dated on or before `day`. */
+export function countRisesThrough(item: Item, day: Day): number {
   if (item.riseFrom === undefined || day < item.riseFrom) return 0;
   const yearCount = Math.floor((getMonthIndex(day) - getMonthIndex(item.riseFrom)) / 12);
   return getRiseDate(item, yearCount) <= day ? yearCount + 1 : yearCount;
