@@ -1,6 +1,6 @@
 import type { TFunction } from 'i18next';
 import type { IconName } from '../../components/ui/Icon';
-import { getNextPaymentDate } from '../../domain/debtDates';
+import { getEffectiveDate } from '../../domain/debtDates';
 import type { Debt, DebtEvent } from '../../domain/records';
 import type { Tone } from '../../theme/tokens';
 
@@ -14,8 +14,7 @@ export const DEBT_EVENT_STYLES: Record<DebtEvent['type'], { icon: IconName; tone
 /** Words `event` as a sentence that names its debt. An extra is dated on the day it is taken. */
 export function describeDebtEvent(t: TFunction, event: DebtEvent, debt: Debt): string {
   const { type, amount, interestFreeUntil, until } = event;
-  const date = type === 'extra_payment' ? getNextPaymentDate(debt, event.date) : event.date;
-  const values = { name: debt.name, amount, date };
+  const values = { name: debt.name, amount, date: getEffectiveDate(debt, event) };
   if (interestFreeUntil !== undefined) {
     return t('debtSummaries.event.freePurchase', { ...values, until: interestFreeUntil });
   }

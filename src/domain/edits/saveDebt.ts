@@ -1,0 +1,29 @@
+import type { Day } from '../day';
+import { hasNewBalance, listBalanceQuestions } from '../debtBalance';
+import type { PlanEdit } from '../plan';
+import type { Debt } from '../records';
+import { composeEdits } from './composeEdits';
+import { includeInBalance, removeSettlements, savePendingEvent } from './debtSettlements';
+import { saveRecord } from './saveRecords';
+
+interface EditEnvironment {
+  today: Day;
+  createId(): string;
+}
+
+/** Saves `debt`. `includedIds` are the sources of its balance questions that the user ticked. */
+export function saveDebt(
+  debt: Debt,
+  includedIds: readonly string[],
+  { today, createId }: EditEnvironment,
+): PlanEdit {
+  return (plan) => {
+    if (!hasNewBalance(plan, debt)) return saveRecord('debts', debt)(plan);
+    // The payment's question is first, so a pending extra is dated after a settled payment.
+    const answers = listBalanceQuestions(plan, debt).flatMap(({ sourceId, event, date }) => {
+      if (includedIds.includes(sourceId)) return includeInBalance(debt, sourceId, date, createId);
+      return event ? savePendingEvent(debt, event, today) : [];
+    });
+    return composeEdits(saveRecord('debts', debt), removeSettlements(debt), ...answers)(plan);
+  };
+}
