@@ -1,7 +1,7 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { DayRange } from '../domain/day';
-import type { Item } from '../domain/records';
+import type { DebtEvent, Item } from '../domain/records';
 
 export type TabRoutes = {
   Forecast: undefined;
@@ -27,9 +27,15 @@ export type StackRoutes = {
   CategoryEntries: { categoryId?: string; range: DayRange };
   Scenarios: undefined;
   ScenarioEditor: { scenarioId: string };
-  DebtEditor: { debtId?: string };
+  DebtEditor: { debtId?: string; isNewBalance?: boolean };
   DebtDetail: { debtId: string };
-  DebtEventEditor: { debtId: string; eventId?: string; scenarioId?: string };
+  DebtSchedule: { debtId: string };
+  DebtEventEditor: {
+    debtId: string;
+    eventId?: string;
+    scenarioId?: string;
+    initialFields?: Partial<DebtEvent>;
+  };
   CanIAfford: undefined;
   PayoffPlan: undefined;
 };

@@ -8,6 +8,11 @@ import { CategoriesScreen } from '../../screens/categories/CategoriesScreen';
 import { ImportScreen } from '../../screens/import/ImportScreen';
 import { ItemEditorScreen } from '../../screens/items/ItemEditorScreen';
 import { AppLockScreen } from '../../screens/lock/AppLockScreen';
+import { DebtDetailScreen } from '../../screens/debts/DebtDetailScreen';
+import { DebtEditorScreen } from '../../screens/debts/DebtEditorScreen';
+import { DebtEventEditorScreen } from '../../screens/debts/DebtEventEditorScreen';
+import { DebtScheduleScreen } from '../../screens/debts/DebtScheduleScreen';
+import { PayoffPlanScreen } from '../../screens/debts/PayoffPlanScreen';
 import type { StackRoutes } from '../../screens/routes';
 import { SettingsScreen } from '../../screens/settings/SettingsScreen';
 import { CategoryEntriesScreen } from '../../screens/spending/CategoryEntriesScreen';
@@ -39,6 +44,11 @@ export function RootNavigator({ startsOnImport }: { startsOnImport: boolean }) {
         <Stack.Screen name="Spending" component={SpendingScreen} />
         <Stack.Screen name="CategoryEntries" component={CategoryEntriesScreen} />
         <Stack.Screen name="Categories" component={CategoriesScreen} />
+        <Stack.Screen name="DebtDetail" component={DebtDetailScreen} />
+        <Stack.Screen name="DebtEditor" component={DebtEditorScreen} />
+        <Stack.Screen name="DebtEventEditor" component={DebtEventEditorScreen} />
+        <Stack.Screen name="DebtSchedule" component={DebtScheduleScreen} />
+        <Stack.Screen name="PayoffPlan" component={PayoffPlanScreen} />
       </Stack.Navigator>
     </NavigationContainer>
   );

@@ -1,0 +1,74 @@
+import { useNavigation } from '@react-navigation/native';
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import type { ChartData } from '../../../components/charts/chartData';
+import { LineChart } from '../../../components/charts/LineChart';
+import { Button } from '../../../components/ui/Button';
+import { Card } from '../../../components/ui/Card';
+import { getAmountOwed } from '../../../engine/debtInsights/balances';
+import { getFinalPayoffDate } from '../../../engine/debtInsights/longRun';
+import { useFormat } from '../../../i18n/format';
+import { getLongRunPayoff } from '../../../state/selectors/debtSelectors';
+import { describePayoff } from '../../shared/describePayoff';
+import { ViewedScenarioPicker } from '../../shared/viewPickers';
+import { getChartRange } from '../chartRange';
+import type { DebtViewProps } from '../debtViewProps';
+import { HeadlineFigure } from '../HeadlineFigure';
+import { StatusLine } from '../StatusLine';
+import { DebtTiles } from './DebtTiles';
+
+function useChartData({ projection, debtProjection }: DebtViewProps): ChartData {
+  const { t } = useTranslation();
+  return useMemo(() => {
+    const { start, balances } = debtProjection;
+    return {
+      range: getChartRange(
+        { first: start, last: projection.end },
+        getFinalPayoffDate(debtProjection),
+      ),
+      series: [{ label: t('debts.detail.chartSeries'), tone: 'positive', start, values: balances }],
+    };
+  }, [projection, debtProjection, t]);
+}
+
+export function DebtOverview(view: DebtViewProps) {
+  const { t } = useTranslation();
+  const { formatMoney } = useFormat();
+  const navigation = useNavigation();
+  const chartData = useChartData(view);
+  const { projection, debtProjection } = view;
+  const { debt, start, payoff, balances } = debtProjection;
+  const amount = getAmountOwed(debtProjection, projection.today);
+  const status = describePayoff(t, payoff, getLongRunPayoff(projection, debtProjection)?.date);
+  const labelKey = start > projection.today ? 'debts.detail.owedOn' : 'debts.detail.owedToday';
+
+  return (
+    <View className="gap-3">
+      {projection.plan.scenarios.length > 0 && <ViewedScenarioPicker />}
+      <Card>
+        <View className="flex-row items-start">
+          <HeadlineFigure label={t(labelKey, { date: start })} value={formatMoney(amount)} />
+          <Button
+            variant="text"
+            className="-mr-2 -mt-3"
+            label={t('debts.detail.updateBalance')}
+            accessibilityLabel={t('debts.detail.updateBalanceLabel')}
+            onPress={() =>
+              navigation.navigate('DebtEditor', { debtId: debt.id, isNewBalance: true })
+            }
+          />
+        </View>
+        <StatusLine {...status} />
+        {balances.some((balance) => balance > 0) && (
+          <LineChart
+            data={chartData}
+            height={160}
+            summary={t('debts.detail.chartSummary', { amount, payoff: status.sentence })}
+          />
+        )}
+      </Card>
+      <DebtTiles {...view} />
+    </View>
+  );
+}

@@ -1,0 +1,56 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Card } from '../../../components/ui/Card';
+import { Figure } from '../../../components/ui/Figure';
+import { ListRow } from '../../../components/ui/ListRow';
+import { sumAmountsOwed, sumPaymentsWithinMonth } from '../../../engine/debtInsights/balances';
+import { listPayoffCandidates } from '../../../engine/payoffPlan/participants';
+import type { Projection } from '../../../engine/projectPlan';
+import { useFormat } from '../../../i18n/format';
+import { getDebtFreeDate } from '../../../state/selectors/debtSelectors';
+import { ViewedScenarioPicker } from '../../shared/viewPickers';
+import { HeadlineFigure } from '../HeadlineFigure';
+import { useDebtFreeFormatter } from '../useDebtFreeFormatter';
+
+export function DebtsHeader({ projection }: { projection: Projection }) {
+  const { t } = useTranslation();
+  const { formatMoney } = useFormat();
+  const formatDebtFree = useDebtFreeFormatter();
+  const navigation = useNavigation();
+  const { debts, today } = projection;
+  const debtFreeDate = getDebtFreeDate(projection);
+
+  return (
+    <View className="mb-1 gap-3">
+      <ViewedScenarioPicker />
+      <Card>
+        <HeadlineFigure
+          label={t('debts.totalOwed')}
+          value={formatMoney(sumAmountsOwed(debts, today))}
+        />
+        <View className="flex-row gap-3">
+          <Figure
+            label={t('debts.nextPayments')}
+            value={formatMoney(sumPaymentsWithinMonth(debts, today))}
+          />
+          <Figure
+            label={t('debts.debtFree')}
+            value={debtFreeDate === today ? t('debts.alreadyFree') : formatDebtFree(debtFreeDate)}
+          />
+        </View>
+        {listPayoffCandidates(projection).length > 0 && (
+          <View className="-mb-1 border-t border-border pt-2">
+            <ListRow
+              isFlat
+              icon="rocket-outline"
+              title={t('payoffPlan.title')}
+              subtitle={t('payoffPlan.invitation')}
+              onPress={() => navigation.navigate('PayoffPlan')}
+            />
+          </View>
+        )}
+      </Card>
+    </View>
+  );
+}

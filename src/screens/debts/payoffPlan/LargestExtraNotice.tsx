@@ -1,0 +1,61 @@
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../../components/ui/Button';
+import { Notice } from '../../../components/ui/Notice';
+import type { Money } from '../../../domain/money';
+import type { LargestExtra } from '../../../engine/payoffPlan/largestExtra';
+import type { PayoffForm } from './usePayoffForm';
+
+interface LargestExtraNoticeProps {
+  form: PayoffForm;
+  largest: LargestExtra;
+  monthlyExtra: Money;
+}
+
+export function LargestExtraNotice({ form, largest, monthlyExtra }: LargestExtraNoticeProps) {
+  const { t } = useTranslation();
+  if (largest.status === 'noAccount') {
+    return <Notice message={t('payoffPlan.largest.noAccount', { name: largest.debt.name })} />;
+  }
+
+  const noRoomProps = { tone: 'warning', title: t('payoffPlan.largest.noRoomTitle') } as const;
+  if (largest.status === 'short') {
+    const { account, date, recoveryDate } = largest.shortfall;
+    return (
+      <Notice
+        {...noRoomProps}
+        message={t('payoffPlan.largest.short', { name: account.name, date })}
+      >
+        {recoveryDate !== undefined && (
+          <Button
+            variant="secondary"
+            label={t('payoffPlan.largest.startLater', { date: recoveryDate })}
+            onPress={() => form.setInput('start', recoveryDate)}
+          />
+        )}
+      </Notice>
+    );
+  }
+
+  const { status, amount } = largest;
+  if (amount === 0) {
+    return status === 'limited' ? (
+      <Notice {...noRoomProps} message={t('payoffPlan.largest.noRoom')} />
+    ) : null;
+  }
+  const isExceeded = status === 'limited' && monthlyExtra > amount;
+  return (
+    <Notice
+      tone={isExceeded ? 'warning' : 'positive'}
+      title={t(`payoffPlan.largest.${isExceeded ? 'exceededTitle' : 'limitedTitle'}`, { amount })}
+      message={t(`payoffPlan.largest.${status}`)}
+    >
+      {monthlyExtra !== amount && (
+        <Button
+          variant="secondary"
+          label={t('payoffPlan.largest.use', { amount })}
+          onPress={() => form.setInput('monthlyExtra', amount)}
+        />
+      )}
+    </Notice>
+  );
+}

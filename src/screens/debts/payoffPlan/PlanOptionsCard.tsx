@@ -1,0 +1,59 @@
+import { useTranslation } from 'react-i18next';
+import { DateField } from '../../../components/forms/DateField';
+import { FieldFrame } from '../../../components/forms/FieldFrame';
+import { FoldingCard } from '../../../components/forms/FoldingCard';
+import { useField, useInputValue } from '../../../components/forms/useField';
+import { CheckRow } from '../../../components/ui/CheckRow';
+import type { Day } from '../../../domain/day';
+import { getAmountOwed } from '../../../engine/debtInsights/balances';
+import type { DebtProjection } from '../../../engine/debts/projectDebt';
+import { useFormat } from '../../../i18n/format';
+import { describeDebtType } from '../describeDebtType';
+import { toggleId } from '../toggleId';
+import type { PayoffForm } from './usePayoffForm';
+
+interface PlanOptionsCardProps {
+  form: PayoffForm;
+  candidates: readonly DebtProjection[];
+  today: Day;
+}
+
+export function PlanOptionsCard({ form, candidates, today }: PlanOptionsCardProps) {
+  const { t } = useTranslation();
+  const { formatMoney } = useFormat();
+  const field = useField(form, 'debtIds');
+  const debtIds = useInputValue(form, 'debtIds') ?? [];
+  return (
+    <FoldingCard
+      form={form}
+      fields={['debtIds', 'start']}
+      title={t('payoffPlan.options')}
+      summary={t('payoffPlan.optionsSummary', {
+        selected: debtIds.length,
+        total: candidates.length,
+      })}
+    >
+      <FieldFrame
+        label={t('payoffPlan.debts')}
+        error={debtIds.length === 0 ? t('payoffPlan.noDebts') : undefined}
+      >
+        {candidates.map((candidate) => (
+          <CheckRow
+            key={candidate.debt.id}
+            title={candidate.debt.name}
+            subtitle={describeDebtType(t, candidate.debt)}
+            value={formatMoney(getAmountOwed(candidate, today))}
+            isChecked={debtIds.includes(candidate.debt.id)}
+            onPress={() => field.onChange(toggleId(debtIds, candidate.debt.id))}
+          />
+        ))}
+      </FieldFrame>
+      <DateField
+        form={form}
+        name="start"
+        label={t('payoffPlan.start')}
+        hint={t('payoffPlan.startHint')}
+      />
+    </FoldingCard>
+  );
+}
