@@ -93,7 +93,7 @@ test('deleting a debt returns to the tab, and can be undone', async ({ app }) =>
   await app.pressButton('Edit debt');
   await app.pressButton('Delete debt');
   await app.pressButton('Delete');
-  await expect(app.getText('No debts here')).toBeVisible();
+  await expect(app.getText('No debts added')).toBeVisible();
   await app.pressButton('Undo');
   await expect(app.getRow('Total owed, £1,000.00')).toBeVisible();
 });

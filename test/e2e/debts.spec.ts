@@ -1,5 +1,6 @@
 import { buildDebt, buildDebtEvent } from '../builders';
 import { importCsv, readFixture } from '../csv';
+import { openDay } from './support/calendar';
 import { buildCard, openDebtDetail, openDebtsTab } from './support/debts';
 import { expect, test } from './support/fixtures';
 
@@ -67,8 +68,7 @@ test("Debt detail shows the family's card with its terms, events and scenarios",
 test('a payment appears in Day detail, with its extra included', async ({ app }) => {
   const extra = buildDebtEvent({ type: 'extra_payment', date: '2027-01-10', amount: '25.00' });
   await openDebtsTab(app, { debts: [buildDebt()], debtEvents: [extra] });
-  await app.openTab('Calendar');
-  await app.pressButton(/15 January/);
+  await openDay(app, '2027-01-15');
   await expect(app.getRow(/^Car loan/)).toContainText('−£125.00');
 });
 

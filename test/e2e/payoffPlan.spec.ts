@@ -8,10 +8,10 @@ const MORTGAGE = buildDebt({ id: 'home', name: 'Home', type: 'mortgage', balance
 test('a mortgage takes part once the user includes it', async ({ app }) => {
   await openDebtsTab(app, { debts: [LOAN, MORTGAGE] });
   await app.pressButton(/^Payoff plan/);
-  await expect(app.getRow(/the debts you chose could be gone by, October 2027$/)).toBeVisible();
+  await expect(app.getRow(/could clear the included debts by, October 2027$/)).toBeVisible();
   await app.pressButton('Debts and start date, 1 of 2 included');
   await app.getByRole('checkbox', /^Home/).click();
-  await expect(app.getRow(/you could be debt-free by, December 2031$/)).toBeVisible();
+  await expect(app.getRow(/could clear them all by, December 2031$/)).toBeVisible();
 });
 
 test('a plan with no extra payments is not saved', async ({ app }) => {

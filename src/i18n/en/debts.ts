@@ -7,7 +7,7 @@ export const debts = {
   },
   typeAndRate: '{{type}} · {{rate, rate}}',
   add: 'Add a debt',
-  emptyTitle: 'No debts here',
+  emptyTitle: 'No debts added',
   emptyMessage: 'Add a loan, mortgage or card to see when it will be paid off and what it costs.',
   totalOwed: 'Total owed',
   nextPayments: 'Due within a month',
@@ -48,10 +48,10 @@ export const debts = {
       '{{count, integer}} purchases take the balance over the credit limit, the first on {{date, day}}.',
     freeEndTitle: 'Interest-free period ends on {{date, day}}',
     freeRemainder:
-      '{{amount, money}} of {{name}} will be left, and then costs {{rate, rate}} a year.',
+      'You will still owe {{amount, money}} for {{name}}, which then costs {{rate, rate}} a year.',
     unnamedPurchase: 'the {{amount, money}} purchase',
     clearingPayment:
-      '{{extra, money}} more each month clears it in time, which makes the payment on {{date, day}} {{payment, money}}.',
+      'To clear it in time, pay {{extra, money}} more each month: {{payment, money}} in all on {{date, day}}.',
     noPaymentLeft: 'No further payment falls before then.',
     addClearingPayment: 'Pay {{amount, money}} more a month',
   },

@@ -1,7 +1,7 @@
 export const payoffPlan = {
   title: 'Payoff plan',
   subtitle: 'An estimate from your Baseline',
-  invitation: 'See how much sooner you could be debt-free',
+  invitation: 'See how to clear your debts sooner',
   emptyTitle: 'Nothing to plan',
   emptyMessage: 'No debt would be paid off sooner by paying extra.',
   methods: { minimums: 'Minimums only', snowball: 'Snowball', avalanche: 'Avalanche' },
@@ -20,10 +20,11 @@ export const payoffPlan = {
   startHint: 'Extras go with the payments from this day on, and tomorrow at the earliest.',
   incomplete: 'Enter an amount and a start date, and include at least one debt.',
   headline: {
-    allDebts: 'With {{amount, money}} extra a month, you could be debt-free by',
-    someDebts: 'With {{amount, money}} extra a month, the debts you chose could be gone by',
-    allDebtsNoExtra: 'With nothing extra, you could be debt-free by',
-    someDebtsNoExtra: 'With nothing extra, the debts you chose could be gone by',
+    allDebts: '{{amount, money}} extra a month could clear your debts by',
+    someDebts: '{{amount, money}} extra a month could clear the included debts by',
+    allDebtsNoExtra:
+      'Just rolling each finished payment on to the next debt could clear them all by',
+    someDebtsNoExtra: 'Just rolling each finished payment on could clear the included debts by',
     never: 'With {{amount, money}} extra a month, clearing these debts would take',
     saving: 'About {{amount, money}} less interest than minimums only',
     endless: 'Minimums only would take over 50 years',
