@@ -17,6 +17,7 @@ export type ViolationReason =
   | 'lowAboveExpected'
   | 'highBelowExpected'
   | 'endBeforeStart'
+  | 'pastDate'
   | 'transferToSelf'
   | 'futureDate'
   | 'duplicateName'

@@ -29,7 +29,7 @@ export interface Occurrence {
 
 const FRIDAY = 5;
 const NEXT_MONDAY = 8;
-const MAX_SHIFT_DAYS = 2;
+export const MAX_SHIFT_DAYS = 2;
 const INITIAL_SEARCH_DAYS = 32;
 
 function shiftWeekend(day: Day, weekendShift: Schedule['weekendShift']): Day {

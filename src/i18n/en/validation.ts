@@ -19,6 +19,7 @@ export const validation = {
   lowAboveExpected: 'Low cannot be more than the expected amount',
   highBelowExpected: 'High cannot be less than the expected amount',
   endBeforeStart: 'This cannot be before the start date',
+  pastDate: 'Use today or a later date',
   transferToSelf: 'Choose two different accounts',
   futureDate: 'This cannot be later than today',
   duplicateName: 'This name is already in use',

@@ -1,0 +1,26 @@
+import { composeEdits } from '../../domain/edits/composeEdits';
+import { saveRecord } from '../../domain/edits/saveRecords';
+import { findById, type Plan, type PlanEdit } from '../../domain/plan';
+import type { Account } from '../../domain/records';
+import { listUpcomingEntries, type ReviewAnswers, type ReviewEntry } from '../balanceReview';
+import { createContext } from '../context';
+import { settleEntries } from './confirmBalances';
+
+/** Lists what the balance of an edited `account` may include; nothing if that is unchanged. */
+export function listNewBalanceEntries(plan: Plan, account: Account): ReviewEntry[] {
+  const stored = findById(plan.accounts, account.id);
+  if (stored?.balance === account.balance && stored.balanceDate === account.balanceDate) return [];
+  return listUpcomingEntries(createContext(plan, account.balanceDate), account);
+}
+
+export function saveAccount(
+  account: Account,
+  answers: ReviewAnswers,
+  createId: () => string,
+): PlanEdit {
+  return (plan) =>
+    composeEdits(
+      saveRecord('accounts', account),
+      settleEntries(listNewBalanceEntries(plan, account), answers, createId),
+    )(plan);
+}
