@@ -15,6 +15,8 @@ interface FoldingCardProps<Input> {
   title: string;
   summary?: string;
   isInitiallyOpen?: boolean;
+  /** Adds a border, for use on a card-coloured surface such as a sheet. */
+  isOutlined?: boolean;
   children: ReactNode;
 }
 
@@ -29,7 +31,7 @@ export function FoldingCard<Input>(props: FoldingCardProps<Input>) {
   if (!isOpen && fields.some((field) => errors[field] !== undefined)) setState('open');
 
   return (
-    <Card className="">
+    <Card className={props.isOutlined ? 'border border-border' : ''}>
       <Pressable
         role="button"
         aria-label={joinLabelParts([title, summary])}

@@ -22,7 +22,9 @@ export function AccountsScreen({ navigation }: ScreenProps<'Accounts'>) {
       }
     >
       <ScreenList
-        data={accounts}
+        data={[...accounts].sort(
+          (first, second) => Number(first.archived) - Number(second.archived),
+        )}
         renderItem={({ item }) => <AccountRow account={item} />}
         ListEmptyComponent={
           <EmptyState

@@ -38,3 +38,5 @@ export function useAccountForm(id: string, existing: Account | undefined) {
     validateResult: (account) => validateRecord('accounts', account),
   });
 }
+
+export type AccountForm = ReturnType<typeof useAccountForm>;

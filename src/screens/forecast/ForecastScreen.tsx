@@ -1,6 +1,8 @@
 import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Day } from '../../domain/day';
+import { CheckInNotices } from '../checkIn/CheckInNotices';
+import { OutdatedMark } from '../checkIn/OutdatedMark';
 import { DayDetailSheet } from '../dayDetail/DayDetailSheet';
 import { ForecastBody } from '../shared/ForecastBody';
 import { TabScreen } from '../shared/TabScreen';
@@ -21,12 +23,14 @@ const ForecastContent = memo(function ForecastContent({
   return (
     <ForecastBody firstRun={<FirstRun />}>
       <ComparedScenarioPicker />
+      <CheckInNotices />
       <ChartCard onOpenDay={onOpenDay} />
       <ComparisonTable />
       <SetupChecklist />
+      <OutdatedMark />
       <CalloutTiles onOpenDay={onOpenDay} />
       <QuickActions />
-      <ComingUp onOpenDay={onOpenDay} />
+      <ComingUp />
     </ForecastBody>
   );
 });

@@ -4,6 +4,7 @@ import { getBalanceTone, getCashflowTone } from '../../../components/ui/amountTo
 import { Notice } from '../../../components/ui/Notice';
 import { Text } from '../../../components/ui/Text';
 import { ValueRow } from '../../../components/ui/ValueRow';
+import type { Posting } from '../../../engine/accounts/postings';
 import type { DayDetail } from '../../../engine/dayDetail';
 import { useFormat } from '../../../i18n/format';
 import { PostingRow } from '../../shared/PostingRow';
@@ -12,10 +13,11 @@ import { BudgetShares } from './BudgetShares';
 interface DayLedgerProps {
   detail: DayDetail;
   showsAccounts: boolean;
+  onOpenPosting(posting: Posting): void;
 }
 
 /** The lines that lead from a day's opening balance to its closing balance. */
-export function DayLedger({ detail, showsAccounts }: DayLedgerProps) {
+export function DayLedger({ detail, showsAccounts, onOpenPosting }: DayLedgerProps) {
   const { openingBalance, joiningAccounts, postings, net } = detail;
   const { t } = useTranslation();
   const { formatMoney, formatSignedMoney } = useFormat();
@@ -41,7 +43,12 @@ export function DayLedger({ detail, showsAccounts }: DayLedgerProps) {
         {postings
           .filter(({ kind }) => kind !== 'budgetShare')
           .map((posting, index) => (
-            <PostingRow key={index} posting={posting} showsAccount={showsAccounts} />
+            <PostingRow
+              key={index}
+              posting={posting}
+              showsAccount={showsAccounts}
+              onPress={posting.kind === 'interest' ? undefined : () => onOpenPosting(posting)}
+            />
           ))}
         <BudgetShares
           shares={postings.filter(({ kind }) => kind === 'budgetShare')}

@@ -11,6 +11,7 @@ import { selectComparison } from '../../../state/selectors/comparisonSelectors';
 import { selectCallouts, selectForecastView } from '../../../state/selectors/forecastSelectors';
 import { selectHorizon } from '../../../state/selectors/viewSelectors';
 import { viewChanged } from '../../../state/slices/viewSlice';
+import { UpdateBalanceButton } from '../../checkIn/UpdateBalanceButton';
 import { buildChartData, describeChart } from '../forecastChart';
 import { TodayBalance } from './TodayBalance';
 
@@ -56,6 +57,7 @@ export function ChartCard({ onOpenDay }: ChartCardProps) {
     <Card className="gap-1 px-4 pb-1.5 pt-3">
       <View className="flex-row items-center gap-2">
         <TodayBalance />
+        <UpdateBalanceButton />
       </View>
       <ForecastChart onOpenDay={onOpenDay} />
       <View className="-mx-2">

@@ -1,19 +1,23 @@
 import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card } from '../../../components/ui/Card';
 import { SectionHeader } from '../../../components/ui/SectionHeader';
 import { Text } from '../../../components/ui/Text';
-import type { Day } from '../../../domain/day';
+import type { Posting } from '../../../engine/accounts/postings';
 import { useAppSelector } from '../../../state/hooks';
 import { selectForecastView } from '../../../state/selectors/forecastSelectors';
 import { selectUpcomingPostings } from '../../../state/selectors/upcomingSelectors';
+import { PostingSheet } from '../../occurrence/PostingSheet';
 import { PostingRow } from '../../shared/PostingRow';
 
-export function ComingUp({ onOpenDay }: { onOpenDay(day: Day): void }) {
+export function ComingUp() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const postings = useAppSelector(selectUpcomingPostings);
   const showsAccount = useAppSelector((state) => selectForecastView(state).accounts.length > 1);
+  const [openPosting, setOpenPosting] = useState<Posting>();
+  const closePosting = () => setOpenPosting(undefined);
   const openCalendar = () => navigation.navigate('Tabs', { screen: 'Calendar' });
   return (
     <>
@@ -28,7 +32,7 @@ export function ComingUp({ onOpenDay }: { onOpenDay(day: Day): void }) {
             posting={posting}
             showsDate
             showsAccount={showsAccount}
-            onPress={() => onOpenDay(posting.date)}
+            onPress={() => setOpenPosting(posting)}
           />
         ))}
         {postings.length === 0 && (
@@ -37,6 +41,9 @@ export function ComingUp({ onOpenDay }: { onOpenDay(day: Day): void }) {
           </Text>
         )}
       </Card>
+      {openPosting && (
+        <PostingSheet posting={openPosting} onClose={closePosting} onDone={closePosting} />
+      )}
     </>
   );
 }
