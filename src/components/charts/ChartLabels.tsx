@@ -13,7 +13,7 @@ import {
 import { getCenteredLeft, getDayX, getValueY } from './plot';
 
 const DAY_LABEL_WIDTH = 96;
-const MARKER_LABEL_PADDING = 12;
+const MARKER_LABEL_PADDING = 14;
 
 const LABEL_PROPS = {
   size: LABEL_SIZE,
@@ -53,7 +53,7 @@ export function AxisLabels({ layout }: { layout: ChartLayout }) {
 
 export function LabelledMarker({ marker, layout }: { marker: ChartMarker; layout: ChartLayout }) {
   const { label, tone, day, value } = marker;
-  const backgroundColor = useThemeColors()[`${tone}-tint`];
+  const borderColor = useThemeColors()[tone];
   const x = getDayX(layout.plot, day);
   const y = getValueY(layout.plot, value);
   const width = estimateTextWidth(label, LABEL_SIZE * layout.labelScale) + MARKER_LABEL_PADDING;
@@ -63,7 +63,7 @@ export function LabelledMarker({ marker, layout }: { marker: ChartMarker; layout
     <>
       <ChartDot tone={tone} x={x} y={y} />
       <View className="absolute items-center" style={{ left, top: y + AXIS_GAP + 1, width }}>
-        <View className="rounded-full px-1.5 py-px" style={{ backgroundColor }}>
+        <View className="rounded-full border bg-card px-1.5" style={{ borderColor }}>
           <Text {...LABEL_PROPS} weight="bold" tone={tone}>
             {label}
           </Text>

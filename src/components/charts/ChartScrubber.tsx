@@ -5,18 +5,19 @@ import Animated, {
   useSharedValue,
   type SharedValue,
 } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { getWeekday, type Day } from '../../domain/day';
 import { useFormat } from '../../i18n/format';
 import type { Tone } from '../../theme/tokens';
 import { listAllSeries, type ChartData } from './chartData';
 import { ChartDot } from './ChartDot';
-import { estimateTextWidth, type ChartLayout } from './chartLayout';
+import type { ChartLayout } from './chartLayout';
 import { getCenteredLeft, getDayX, getValueY } from './plot';
-import { ScrubTooltip, TOOLTIP_TEXT_SIZE } from './ScrubTooltip';
+import { measureTooltip, ScrubTooltip } from './ScrubTooltip';
 import { useScrubGesture } from './useScrubGesture';
 
-/** The width of the tooltip without its column of values. */
-const TOOLTIP_BASE_WIDTH = 96;
+/** The height, below the status bar, of the tallest header that content scrolls under. */
+const MAX_HEADER_HEIGHT = 104;
 const NO_VALUE_TEXT = '–';
 
 type DotPosition = { x: number; y: number } | null;
@@ -72,14 +73,14 @@ export function ChartScrubber({ data, layout, onSelectDay }: ChartScrubberProps)
     );
   }
 
-  const { gesture, scrubbedDay } = useScrubGesture(plot, {
+  const { gesture, scrubbedDay, chartWindowY } = useScrubGesture(plot, {
     onScrubDay: showReadout,
     onTapDay: (day) => onSelectDay?.(day),
   });
 
   const widestValue = formatMoney(-Math.max(plot.extent.max, -plot.extent.min));
-  const valueWidth = estimateTextWidth(widestValue, TOOLTIP_TEXT_SIZE * labelScale);
-  const tooltipWidth = TOOLTIP_BASE_WIDTH * labelScale + valueWidth;
+  const tooltipSize = measureTooltip(allSeries.length, widestValue, labelScale);
+  const headerBottom = useSafeAreaInsets().top + MAX_HEADER_HEIGHT;
   const overlayStyle = useAnimatedStyle(() => ({
     height,
     opacity: scrubbedDay.get() === null ? 0 : 1,
@@ -90,7 +91,14 @@ export function ChartScrubber({ data, layout, onSelectDay }: ChartScrubberProps)
   }));
   const tooltipStyle = useAnimatedStyle(() => {
     const x = getDayX(plot, scrubbedDay.get() ?? plot.range.first);
-    return { transform: [{ translateX: getCenteredLeft(x, tooltipWidth, width) }] };
+    const translateX = getCenteredLeft(x, tooltipSize.width, width);
+    // The tooltip is above the plot, clear of the finger, unless the header would cover it there.
+    const translateY = Math.max(-tooltipSize.height, headerBottom - chartWindowY.get());
+    return {
+      position: 'absolute',
+      width: tooltipSize.width,
+      transform: [{ translateX }, { translateY }],
+    };
   });
 
   return (
@@ -103,15 +111,8 @@ export function ChartScrubber({ data, layout, onSelectDay }: ChartScrubberProps)
           {data.series.map(({ tone }, index) => (
             <ScrubDot key={index} positions={dotPositions} index={index} tone={tone} />
           ))}
-          <Animated.View
-            style={[{ position: 'absolute', bottom: height, width: tooltipWidth }, tooltipStyle]}
-          >
-            <ScrubTooltip
-              series={allSeries}
-              texts={texts}
-              valueWidth={valueWidth}
-              labelScale={labelScale}
-            />
+          <Animated.View style={tooltipStyle}>
+            <ScrubTooltip series={allSeries} texts={texts} {...tooltipSize} />
           </Animated.View>
         </Animated.View>
       </View>

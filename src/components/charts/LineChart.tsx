@@ -1,4 +1,4 @@
-import { memo, useLayoutEffect, useMemo } from 'react';
+import { memo, useLayoutEffect, useMemo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
@@ -26,13 +26,17 @@ interface LineChartProps {
   onSelectDay?(day: Day): void;
 }
 
-/** Returns a style that fades in whenever the range of days changes. */
+/** Returns a style that fades the plot in when its range of days changes. */
 function useFadeInStyle({ first, last }: DayRange) {
-  const opacity = useSharedValue(FADE_START_OPACITY);
+  const opacity = useSharedValue(1);
+  const daySpan = last - first;
+  const previousDaySpan = useRef(daySpan);
   useLayoutEffect(() => {
+    if (daySpan === previousDaySpan.current) return;
+    previousDaySpan.current = daySpan;
     opacity.set(FADE_START_OPACITY);
     opacity.set(withTiming(1, { duration: MOTION_DURATION_MS }));
-  }, [opacity, first, last]);
+  }, [opacity, daySpan]);
   return useAnimatedStyle(() => ({ opacity: opacity.get() }));
 }
 

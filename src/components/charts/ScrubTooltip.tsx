@@ -4,9 +4,21 @@ import { useThemeColors } from '../../theme/theme';
 import { FONT_FAMILIES, LINE_HEIGHTS, SHADOWS } from '../../theme/tokens';
 import { Text } from '../ui/Text';
 import type { ChartSeries } from './chartData';
-import { MAX_LABEL_SCALE } from './chartLayout';
+import { estimateTextWidth, MAX_LABEL_SCALE } from './chartLayout';
 
-export const TOOLTIP_TEXT_SIZE = 12;
+const TEXT_SIZE = 12;
+/** The width without the column of values. */
+const BASE_WIDTH = 96;
+/** The height of the padding and the borders. */
+const FRAME_HEIGHT = 14;
+
+/** Sizes a tooltip in advance, since the texts that it will show are not known at layout. */
+export function measureTooltip(seriesCount: number, widestValue: string, labelScale: number) {
+  const valueWidth = estimateTextWidth(widestValue, TEXT_SIZE * labelScale);
+  const rowHeight = LINE_HEIGHTS[TEXT_SIZE] * labelScale;
+  const height = (seriesCount + 1) * rowHeight + FRAME_HEIGHT;
+  return { valueWidth, rowHeight, width: BASE_WIDTH * labelScale + valueWidth, height };
+}
 
 const AnimatedTextInput = Animated.createAnimatedComponent(TextInput);
 
@@ -25,7 +37,7 @@ function SharedText({ texts, index, style }: SharedTextProps) {
   return (
     <AnimatedTextInput
       readOnly
-      tabIndex={-1}
+      aria-disabled
       maxFontSizeMultiplier={MAX_LABEL_SCALE}
       style={style}
       animatedProps={animatedProps}
@@ -38,16 +50,16 @@ interface ScrubTooltipProps {
   /** The date, and then the value of each series. */
   texts: SharedValue<string[]>;
   valueWidth: number;
-  labelScale: number;
+  rowHeight: number;
 }
 
-export function ScrubTooltip({ series, texts, valueWidth, labelScale }: ScrubTooltipProps) {
+export function ScrubTooltip({ series, texts, valueWidth, rowHeight }: ScrubTooltipProps) {
   const textStyle: TextStyle = {
-    height: LINE_HEIGHTS[TOOLTIP_TEXT_SIZE] * labelScale,
+    height: rowHeight,
     padding: 0,
     includeFontPadding: false,
     fontFamily: FONT_FAMILIES.bold,
-    fontSize: TOOLTIP_TEXT_SIZE,
+    fontSize: TEXT_SIZE,
     color: useThemeColors().primary,
   };
   const valueStyle: TextStyle = { ...textStyle, width: valueWidth, textAlign: 'right' };
@@ -60,7 +72,7 @@ export function ScrubTooltip({ series, texts, valueWidth, labelScale }: ScrubToo
       {series.map(({ label, tone }, index) => (
         <View key={index} className="flex-row items-center">
           <Text
-            size={TOOLTIP_TEXT_SIZE}
+            size={TEXT_SIZE}
             tone={tone}
             numberOfLines={1}
             maxFontSizeMultiplier={MAX_LABEL_SCALE}

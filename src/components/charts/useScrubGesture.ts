@@ -1,4 +1,9 @@
-import { useCompetingGestures, usePanGesture, useTapGesture } from 'react-native-gesture-handler';
+import {
+  useCompetingGestures,
+  usePanGesture,
+  useTapGesture,
+  type PanGestureActiveEvent,
+} from 'react-native-gesture-handler';
 import { useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import type { Day } from '../../domain/day';
@@ -19,12 +24,14 @@ interface ScrubCallbacks {
  */
 export function useScrubGesture(plot: Plot, { onScrubDay, onTapDay }: ScrubCallbacks) {
   const scrubbedDay = useSharedValue<Day | null>(null);
+  const chartWindowY = useSharedValue(0);
 
-  const updateScrub = ({ x }: { x: number }) => {
+  const updateScrub = ({ x, y, absoluteY }: PanGestureActiveEvent) => {
     'worklet';
     const day = getDayAtX(plot, x);
     if (day === scrubbedDay.get()) return;
     scrubbedDay.set(day);
+    chartWindowY.set(absoluteY - y);
     scheduleOnRN(onScrubDay, day);
   };
   const endScrub = () => {
@@ -50,5 +57,5 @@ export function useScrubGesture(plot: Plot, { onScrubDay, onTapDay }: ScrubCallb
     activateAfterLongPress: LONG_PRESS_MS,
   });
   const tap = useTapGesture({ maxDistance: DRAG_THRESHOLD, onActivate: reportTap });
-  return { gesture: useCompetingGestures(drag, longPress, tap), scrubbedDay };
+  return { gesture: useCompetingGestures(drag, longPress, tap), scrubbedDay, chartWindowY };
 }

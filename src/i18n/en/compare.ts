@@ -7,7 +7,7 @@ export const compare = {
   firstShort: 'First day short',
   endBalance: 'End balance',
   interestPaid: 'Interest paid',
-  payoff: '{{name}} paid off',
+  payoff: '{{name}}: payoff date',
   noBalance: 'No balance yet',
   notShort: 'None',
   difference: {

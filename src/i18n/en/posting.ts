@@ -9,6 +9,5 @@ export const posting = {
   interestCharged: 'Overdraft interest',
   creditInterestCharged: 'Interest charged',
   interestEarned: 'Interest earned',
-  scenarioOnly: 'Only in {{name}}',
   status: { settled: 'Already in balance', internal: 'Total unchanged' },
 } as const;

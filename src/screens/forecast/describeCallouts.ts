@@ -89,17 +89,17 @@ function describeBreach(
     };
   }
   const { date, balance: amount } = expected;
-  const name = getAccountName(context, expected);
-  const balanceCaption =
-    name === undefined
-      ? t('forecast.callouts.balance', { amount })
-      : t('forecast.callouts.accountBalance', { name, amount });
+  const captions = [
+    getAccountName(context, expected),
+    t('forecast.callouts.balance', { amount }),
+    worstCaption,
+  ];
   return {
     ...ALERT_STYLES[breach],
     label,
     value: date === view.projection.today ? t('forecast.callouts.today') : format.formatDay(date),
     valueTone: 'negative',
-    captions: [balanceCaption, worstCaption],
+    captions: captions.filter((text) => text !== undefined),
     day: date,
   };
 }
@@ -116,8 +116,12 @@ function describeWorstCrossing(t: TFunction, { expected, worst }: TargetCallout)
 }
 
 function describeCrossing(context: CalloutContext, { expected }: TargetCallout) {
-  const { t, format, view } = context;
-  if (!expected) return { value: t('forecast.callouts.notYet'), caption: describeHorizon(context) };
+  const { t, format, view, horizon } = context;
+  if (!expected)
+    return {
+      value: t('forecast.callouts.notYet'),
+      caption: t('forecast.callouts.notWithin', { horizon: t(`common.horizons.${horizon}`) }),
+    };
   const { date, fallsBelowDate } = expected;
   return {
     value: date === view.projection.today ? t('forecast.callouts.reached') : format.formatDay(date),

@@ -5,8 +5,9 @@ import { findById } from '../../domain/plan';
 import type { Posting } from '../../engine/accounts/postings';
 import { useFormat } from '../../i18n/format';
 import { useAppSelector } from '../../state/hooks';
-import { selectPlan } from '../../state/selectors/planSelectors';
+import { selectPlan, selectToday } from '../../state/selectors/planSelectors';
 import { describePosting } from './describePosting';
+import { useCategoryLookup } from './useCategoryLookup';
 
 interface PostingRowProps {
   posting: Posting;
@@ -20,18 +21,24 @@ export function PostingRow({ posting, showsDate, showsAccount, onPress }: Postin
   const { t } = useTranslation();
   const { formatDay, formatMoney, formatSignedMoney } = useFormat();
   const plan = useAppSelector(selectPlan);
-  const { source, accountId, date, amount, status } = posting;
-  const { title, detail, ...iconProps } = describePosting(t, posting, plan);
+  const today = useAppSelector(selectToday);
+  const getCategory = useCategoryLookup();
+  const { kind, source, accountId, date, amount, status } = posting;
+  const { title, detail, icon, tone } = describePosting(t, posting, plan);
+  const categoryId = kind !== 'transfer' && 'categoryId' in source ? source.categoryId : undefined;
+  const category = categoryId === undefined ? undefined : getCategory(categoryId);
   const scenario = 'scenarioId' in source && findById(plan.scenarios, source.scenarioId);
   const subtitleParts = [
-    showsDate && formatDay(date),
+    showsDate && (date === today ? t('calendar.today') : formatDay(date)),
     detail,
     showsAccount && status !== 'internal' && findById(plan.accounts, accountId)?.name,
-    scenario && t('posting.scenarioOnly', { name: scenario.name }),
+    scenario && t('items.scope.onlyIn', { name: scenario.name }),
   ];
   return (
     <ListRow
-      {...iconProps}
+      icon={category?.icon ?? icon}
+      color={category?.color}
+      tone={tone}
       isFlat
       title={title}
       subtitle={subtitleParts.filter(Boolean).join(' · ') || undefined}

@@ -5,7 +5,7 @@ import type { Account, Item } from '../../domain/records';
 import type { Posting } from '../../engine/accounts/postings';
 import { getItemFlow, ITEM_FLOW_STYLES } from './itemFlow';
 
-interface PostingDescription extends Omit<IconCircleProps, 'size'> {
+interface PostingDescription extends Pick<IconCircleProps, 'icon' | 'tone'> {
   title: string;
   /** What kind of posting it is, where the title does not say. */
   detail?: string;
@@ -29,9 +29,6 @@ function describeInterest(t: TFunction, amount: number, account: Account): strin
 /** Returns the name and the icon of a posting. */
 export function describePosting(t: TFunction, posting: Posting, plan: Plan): PostingDescription {
   const { kind, source } = posting;
-  const category =
-    'categoryId' in source ? findById(plan.categories, source.categoryId) : undefined;
-  const categoryStyle = { tone: 'neutral', color: category?.colour } as const;
   switch (kind) {
     case 'item':
       return { ...ITEM_FLOW_STYLES[getItemFlow(source)], title: source.name };
@@ -42,9 +39,10 @@ export function describePosting(t: TFunction, posting: Posting, plan: Plan): Pos
         detail: describeTransfer(t, posting, source, plan),
       };
     case 'spend': {
+      const category = findById(plan.categories, source.categoryId);
       const name = source.note || (findById(plan.budgets, source.budgetId) ?? category)?.name;
       return {
-        ...categoryStyle,
+        tone: 'warning',
         icon: 'receipt-outline',
         title: name ?? t('posting.spend'),
         detail: t('posting.loggedSpend'),
@@ -52,7 +50,7 @@ export function describePosting(t: TFunction, posting: Posting, plan: Plan): Pos
     }
     case 'budgetShare':
       return {
-        ...categoryStyle,
+        tone: 'warning',
         icon: 'pie-chart-outline',
         title: source.name,
         detail: t('posting.budgetShare'),

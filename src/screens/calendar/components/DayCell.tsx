@@ -10,9 +10,10 @@ import type { AlertLevel } from '../../../engine/balanceAlerts';
 import { useFormat } from '../../../i18n/format';
 import { ALERT_STYLES } from '../../shared/alertStyles';
 
-const CELL_CLASS = 'min-h-[62px] flex-1 items-center rounded-control border py-1';
+const CELL_CLASS = 'flex-1 items-center rounded-control border py-1';
+const BLANK_LINE = '\u00a0';
 const MAX_TEXT_SCALE = 1.3;
-const FIGURE_PROPS = { size: 11, capacity: 7, maxFontSizeMultiplier: MAX_TEXT_SCALE } as const;
+const FIGURE_PROPS = { size: 12, capacity: 6, maxFontSizeMultiplier: MAX_TEXT_SCALE } as const;
 
 const ALERT_CLASSES: Record<AlertLevel, string> = {
   pastLimit: 'border-negative bg-negative-tint',
@@ -63,7 +64,7 @@ export function DayCell({ day, net, balance, alertLevel, isToday, onOpenDay }: D
       >
         <Text
           size={14}
-          weight="bold"
+          weight="medium"
           tone={isToday ? 'inverse' : 'primary'}
           maxFontSizeMultiplier={MAX_TEXT_SCALE}
         >
@@ -77,10 +78,10 @@ export function DayCell({ day, net, balance, alertLevel, isToday, onOpenDay }: D
           />
         )}
       </View>
-      <FittedText {...FIGURE_PROPS} weight="medium" tone={getCashflowTone(net)}>
-        {net === 0 ? '–' : formatSignedRoundedMoney(net)}
+      <FittedText {...FIGURE_PROPS} tone={getCashflowTone(net)}>
+        {net === 0 ? BLANK_LINE : formatSignedRoundedMoney(net)}
       </FittedText>
-      <FittedText {...FIGURE_PROPS} tone={getBalanceTone(balance)}>
+      <FittedText {...FIGURE_PROPS} weight="bold" tone={getBalanceTone(balance)}>
         {formatRoundedMoney(balance)}
       </FittedText>
     </Pressable>

@@ -12,8 +12,18 @@ import { selectHorizon } from '../../../state/selectors/viewSelectors';
 import { useThemeColors } from '../../../theme/theme';
 import { getScenarioName } from '../../shared/scenarioName';
 import { listComparisonRows, type ComparisonRow } from './comparisonRows';
+import type { Difference } from './differences';
 
-const COLUMN_TEXT_CLASSES = ['text-left', 'text-right'];
+function DifferenceBadge({ text, tone }: Difference) {
+  const backgroundColor = useThemeColors()[`${tone}-tint`];
+  return (
+    <View className="max-w-[70%] rounded-full px-2 py-0.5" style={{ backgroundColor }}>
+      <Text size={12} weight="medium" tone={tone}>
+        {text}
+      </Text>
+    </View>
+  );
+}
 
 function TableRow({ row, columnNames }: { row: ComparisonRow; columnNames: string[] }) {
   const { label, cells, difference } = row;
@@ -27,22 +37,20 @@ function TableRow({ row, columnNames }: { row: ComparisonRow; columnNames: strin
       labelParts={[label, ...cellLabels, difference?.text]}
       className="gap-0.5 border-t border-border pt-2"
     >
-      <View className="flex-row flex-wrap justify-between gap-x-3">
+      <View className="flex-row items-center justify-between gap-x-3">
         <Text size={13} tone="secondary" className="shrink">
           {label}
         </Text>
-        <Text size={13} weight="bold" tone={difference?.tone}>
-          {difference?.text}
-        </Text>
+        {difference && <DifferenceBadge {...difference} />}
       </View>
       <View className="flex-row gap-3">
         {cells.map(({ value, caption }, index) => (
           <View key={index} className="flex-1">
-            <Text weight="medium" className={COLUMN_TEXT_CLASSES[index]}>
+            <Text size={14} weight="bold">
               {value}
             </Text>
             {caption !== undefined && (
-              <Text size={12} tone="secondary" className={COLUMN_TEXT_CLASSES[index]}>
+              <Text size={12} tone="secondary">
                 {caption}
               </Text>
             )}
@@ -73,9 +81,9 @@ export function ComparisonTable() {
 
   return (
     <Card title={t('compare.title', { name: to.name })} className="gap-2 p-4">
-      <View aria-hidden className="flex-row justify-between gap-3">
+      <View aria-hidden className="flex-row gap-3">
         {[from, to].map(({ name, color }, index) => (
-          <View key={index} className="max-w-[48%] flex-row items-center gap-1.5">
+          <View key={index} className="flex-1 flex-row items-center gap-1.5">
             <ColorDot color={color} />
             <Text size={14} weight="medium" numberOfLines={3} className="shrink">
               {name}

@@ -1,8 +1,7 @@
 import type { TFunction } from 'i18next';
-import { getCashflowTone } from '../../../components/ui/amountTones';
-import type { TextTone } from '../../../components/ui/Text';
 import { MEAN_MONTH_LENGTH, type Day } from '../../../domain/day';
 import type { Payoff } from '../../../engine/debts/payoff';
+import type { Tone } from '../../../theme/tokens';
 
 /** Longer gaps between dates are rounded to months. */
 const MAX_GAP_IN_DAYS = 58;
@@ -10,11 +9,15 @@ const MAX_GAP_IN_DAYS = 58;
 /** How a figure changes. `tone` is positive for a change for the better. */
 export interface Difference {
   text: string;
-  tone: TextTone;
+  tone: Tone;
+}
+
+function getChangeTone(isBetter: boolean): Tone {
+  return isBetter ? 'positive' : 'negative';
 }
 
 function describeNoChange(t: TFunction): Difference {
-  return { text: t('compare.difference.same'), tone: 'secondary' };
+  return { text: t('compare.difference.same'), tone: 'neutral' };
 }
 
 /** `better` names the direction of a change for the better. */
@@ -27,7 +30,7 @@ export function describeAmountChange(
   if (amount === 0) return describeNoChange(t);
   return {
     text: t('compare.difference.amount', { amount }),
-    tone: getCashflowTone(better === 'higher' ? amount : -amount),
+    tone: getChangeTone(better === 'higher' ? amount > 0 : amount < 0),
   };
 }
 
@@ -45,7 +48,7 @@ function describeDateChange(
       : t('compare.difference.months', { count: Math.round(gap / MEAN_MONTH_LENGTH) });
   return {
     text: t(`compare.difference.${direction}`, { duration }),
-    tone: direction === better ? 'positive' : 'negative',
+    tone: getChangeTone(direction === better),
   };
 }
 
@@ -84,7 +87,7 @@ export function describePayoffChange(
   }
   const amount = getEndBalance(to) - getEndBalance(from);
   if (amount !== 0) {
-    return { text: t('compare.difference.owed', { amount }), tone: getCashflowTone(-amount) };
+    return { text: t('compare.difference.owed', { amount }), tone: getChangeTone(amount < 0) };
   }
   return fromDate === toDate ? describeNoChange(t) : undefined;
 }
