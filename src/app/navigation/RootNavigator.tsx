@@ -17,6 +17,8 @@ import type { StackRoutes } from '../../screens/routes';
 import { SettingsScreen } from '../../screens/settings/SettingsScreen';
 import { CategoryEntriesScreen } from '../../screens/spending/CategoryEntriesScreen';
 import { SpendingScreen } from '../../screens/spending/SpendingScreen';
+import { ScenarioEditorScreen } from '../../screens/scenarios/ScenarioEditorScreen';
+import { ScenariosScreen } from '../../screens/scenarios/ScenariosScreen';
 import { MainTabs } from './MainTabs';
 import { useNavigationTheme } from './useNavigationTheme';
 
@@ -39,6 +41,8 @@ export function RootNavigator({ startsOnImport }: { startsOnImport: boolean }) {
         <Stack.Screen name="Accounts" component={AccountsScreen} />
         <Stack.Screen name="AccountEditor" component={AccountEditorScreen} />
         <Stack.Screen name="ItemEditor" component={ItemEditorScreen} />
+        <Stack.Screen name="Scenarios" component={ScenariosScreen} />
+        <Stack.Screen name="ScenarioEditor" component={ScenarioEditorScreen} />
         <Stack.Screen name="BudgetDetail" component={BudgetDetailScreen} />
         <Stack.Screen name="BudgetEditor" component={BudgetEditorScreen} />
         <Stack.Screen name="Spending" component={SpendingScreen} />

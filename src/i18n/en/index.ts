@@ -24,3 +24,4 @@ export { spending } from './spending';
 export { spends } from './spends';
 export { storage } from './storage';
 export { validation } from './validation';
+export { scenarios } from './scenarios';

@@ -161,10 +161,11 @@ export const items = {
   },
   amountScope: {
     title: 'From a date, or always?',
-    subtitle: '{{before, money}} becomes {{after, money}}',
+    subtitle: 'The new amount is {{amount, money}}.',
     fromDate: { title: 'From a date', hint: 'Earlier payments stay as they were.' },
     always: { title: 'Always', hint: 'Corrects earlier payments too.' },
     scenario: { title: 'Only in “{{name}}”, from a date', hint: 'Your Baseline keeps its amount.' },
+    changesStillApply: 'The amounts under “Changes from a date” still apply on their dates.',
     rangeHint: 'Low and high stay in proportion to the amount.',
   },
   end: {

@@ -7,6 +7,7 @@ import { useEditorForm } from '../../../components/forms/useEditorForm';
 import type { Option } from '../../../components/ui/option';
 import type { ItemChange } from '../../../domain/records';
 import { validateRecord } from '../../../domain/validation/validateRecord';
+import type { Violation } from '../../../domain/validation/violation';
 
 /** A saved change, or the beginnings of a new one. */
 export type InitialChange = Partial<ItemChange> & Pick<ItemChange, 'id' | 'type'>;
@@ -24,6 +25,13 @@ interface ChangeSheetProps {
   onClose(): void;
 }
 
+/** The type of a change is not a field here, so what it requires is simply required. */
+function validateChange(change: Partial<ItemChange>): Violation[] {
+  return validateRecord('itemChanges', change).map((violation) =>
+    violation.reason === 'missingPartner' ? { ...violation, reason: 'required' } : violation,
+  );
+}
+
 /** Edits one pause or new amount. */
 export function ChangeSheet(props: ChangeSheetProps) {
   const { change, itemOptions, scenarioOptions, onRemove, ...sheetProps } = props;
@@ -32,7 +40,7 @@ export function ChangeSheet(props: ChangeSheetProps) {
     inputTypes: { from: 'day', until: 'day', amount: 'money' },
     initialInput: change,
     buildResult: (input) => input,
-    validateResult: (result) => validateRecord('itemChanges', result),
+    validateResult: validateChange,
   });
 
   return (

@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { DateField } from '../../../components/forms/DateField';
 import { SaveBar } from '../../../components/forms/SaveBar';
 import { useEditorForm } from '../../../components/forms/useEditorForm';
 import { useField } from '../../../components/forms/useField';
 import { Sheet } from '../../../components/overlays/Sheet';
-import { CheckRow } from '../../../components/ui/CheckRow';
+import { Notice } from '../../../components/ui/Notice';
+import { RadioList } from '../../../components/ui/RadioList';
 import { COLLECTIONS } from '../../../domain/collections';
 import type { Day } from '../../../domain/day';
 import type { Item } from '../../../domain/records';
@@ -61,25 +61,23 @@ export function AmountScopeSheet({ existing, draft, onSave, onClose }: AmountSco
   return (
     <Sheet
       title={t('items.amountScope.title')}
-      subtitle={t('items.amountScope.subtitle', {
-        before: existing.expected,
-        after: draft.item.expected,
-      })}
+      subtitle={t('items.amountScope.subtitle', { amount: draft.item.expected })}
       footer={<SaveBar form={form} onSave={saveScope} />}
       onClose={onClose}
     >
-      <View role="radiogroup" aria-label={t('items.amountScope.title')} className="gap-2">
-        {scopes.map((scope) => (
-          <CheckRow
-            key={scope}
-            role="radio"
-            title={t(`items.amountScope.${scope}.title`, { name: scenario?.name ?? '' })}
-            subtitle={t(`items.amountScope.${scope}.hint`)}
-            isChecked={scopeField.value === scope}
-            onPress={() => scopeField.onChange(scope)}
-          />
-        ))}
-      </View>
+      <RadioList
+        label={t('items.amountScope.title')}
+        options={scopes.map((value) => ({
+          value,
+          title: t(`items.amountScope.${value}.title`, { name: scenario?.name ?? '' }),
+          subtitle: t(`items.amountScope.${value}.hint`),
+        }))}
+        value={scopeField.value}
+        onChange={scopeField.onChange}
+      />
+      {scopeField.value === 'always' && draft.changes.some(({ type }) => type === 'amount') && (
+        <Notice message={t('items.amountScope.changesStillApply')} />
+      )}
       {scopeField.value !== 'always' && (
         <DateField
           form={form}
