@@ -1,4 +1,4 @@
-import { addDays, type Day } from '../domain/day';
+import type { Day } from '../domain/day';
 import { groupBy } from '../domain/groupBy';
 import { sumMoney, type Money } from '../domain/money';
 import type { Plan } from '../domain/plan';
@@ -7,14 +7,13 @@ import { collectFlows } from './accounts/flows';
 import { listAccountPostings, type Posting } from './accounts/postings';
 import { projectDebtsPaidFrom, runAccount } from './accounts/projectAccount';
 import { createContext, type ForecastContext } from './context';
-import { getBalances } from './series';
 
 /** What the baseline expects to have happened to an account since its balance was stored. */
 export interface CheckIn {
   readonly account: Account;
   /**
-   * What fell due from balanceDate through yesterday and is not settled, in date order. The shares
-   * of each budget are merged into one posting, dated on the last of them.
+   * What fell due from balanceDate through yesterday and is not settled, with today's interest, in
+   * date order. The shares of each budget are merged into one posting, dated on the last of them.
    */
   readonly postings: readonly Posting[];
   /** The stored balance plus `postings`: today's opening balance. Undefined if too large. */
@@ -32,16 +31,19 @@ function mergeBudgetShares(postings: readonly Posting[]): Posting[] {
 }
 
 function getCheckIn(context: ForecastContext, account: Account): CheckIn {
-  const range = { first: account.balanceDate, last: addDays(context.today, -1) };
+  const range = { first: account.balanceDate, last: context.today };
   const debts = projectDebtsPaidFrom(context, account, range.last);
   const projection = runAccount(collectFlows(context, account, range, debts));
+  // A forecast never posts interest on its first day, so today's belongs to the check-in.
   const postings = listAccountPostings(context, projection, range, debts).filter(
-    (posting) => posting.status === 'counted',
+    ({ status, date, kind }) =>
+      status === 'counted' && (date < context.today || kind === 'interest'),
   );
+  const amounts = [account.balance, ...postings.map((posting) => posting.amount)];
   return {
     account,
     postings: mergeBudgetShares(postings).sort((a, b) => a.date - b.date),
-    suggestedBalance: getBalances(projection, range.last)?.expected,
+    suggestedBalance: projection.tooLargeFrom === undefined ? sumMoney(amounts) : undefined,
   };
 }
 
