@@ -1,9 +1,12 @@
 const MAX_READABLE_BYTES = 2 * 1024 * 1024;
+const MAX_INLINE_LENGTH = 1024;
 
 /**
  * Creates an in-memory AsyncStorage with the weakest guarantees of both platforms: values are
- * stored as UTF-8, one over 2 MB cannot be read (Android), and `setMany` and `removeMany` are not
- * atomic (iOS). Tests inject faults through `beforeRead`, `beforeWrite` and `afterWrite`.
+ * stored as UTF-8, one over 2 MB cannot be read (Android), and `setMany`, `removeMany` and the
+ * replacement of a long value by a short one are not atomic (iOS).
+ *
+ * Tests inject faults through `beforeRead`, `beforeWrite` and `afterWrite`.
  */
 export function createFaultyAsyncStorage(initialEntries = {}) {
   const values = new Map(Object.entries(initialEntries));
@@ -19,6 +22,9 @@ export function createFaultyAsyncStorage(initialEntries = {}) {
 
   /** Sets `key`, or removes it if `value` is undefined. */
   async function writeValue(key, value) {
+    if (values.get(key)?.length > MAX_INLINE_LENGTH && value?.length <= MAX_INLINE_LENGTH) {
+      await writeValue(key, undefined);
+    }
     await storage.beforeWrite?.(key);
     if (value === undefined) values.delete(key);
     else values.set(key, Buffer.from(value).toString());
@@ -49,6 +55,7 @@ export function createFaultyAsyncStorage(initialEntries = {}) {
     getItem: readValue,
     setItem: writeValue,
     removeItem: (key) => writeValue(key, undefined),
+    clear: () => storage.removeMany([...values.keys()]),
     getAllKeys: async () => [...values.keys()],
     getMany: async (keys) =>
       Object.fromEntries(await Promise.all(keys.map(async (key) => [key, await readValue(key)]))),

@@ -1,6 +1,6 @@
 import type { AsyncStorage } from '@react-native-async-storage/async-storage';
 import type { Store, StoredData } from '../../src/services/store';
-import { readStorage, type CommitBase } from './readStorage';
+import { createStorageReader, type CommitBase } from './readStorage';
 import { EMPTY_ROOT, writeRoot, type RootRecord } from './rootRecord';
 import { removeUnreferencedKeys, writeCommit } from './writeStorage';
 
@@ -11,6 +11,7 @@ interface Batch {
 
 /** Creates the Store of the app. docs/storage-and-lock.md describes its format and protocol. */
 export function createDeviceStore(storage: AsyncStorage): Store {
+  const readStorage = createStorageReader(storage);
   /** Undefined while writing is not allowed. */
   let base: CommitBase | undefined;
   /** The batch that accepts saves, until its commit starts. */
@@ -47,7 +48,7 @@ export function createDeviceStore(storage: AsyncStorage): Store {
       await writeQueue;
       base = undefined;
       // Reads stay out of the queue, so that a retry does not wait for a read that hangs.
-      const snapshot = await readStorage(storage);
+      const snapshot = await readStorage();
       const isSuperseded = loadGeneration !== generation;
       if (isSuperseded) return snapshot.result;
       base = snapshot.base;
@@ -72,6 +73,9 @@ export function createDeviceStore(storage: AsyncStorage): Store {
       return enqueueWrite(async () => {
         await writeRoot(storage, EMPTY_ROOT);
         await finishCommit(EMPTY_ROOT);
+        // On iOS, an interrupted write leaves files that no key lists. The erase has already
+        // committed, so a failure here must not reject.
+        await storage.clear().catch(() => undefined);
       });
     },
   };

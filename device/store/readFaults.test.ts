@@ -130,6 +130,14 @@ describe('a failed or slow read', () => {
     },
   );
 
+  test('is not reported as corruption by a retry for which iOS has dropped the key', async () => {
+    storage.failReads();
+    await store.load().catch(() => undefined);
+    storage.clearFaults();
+    await storage.removeItem(ITEMS_KEY);
+    await expect(store.load()).rejects.toThrow('Simulated read failure');
+  });
+
   test('blocks saves', async () => {
     storage.failReads();
     await store.load().catch(() => undefined);

@@ -25,7 +25,7 @@ interface ReadResult {
 }
 
 /** Reads and validates all stored data. Writes nothing. */
-export async function readStorage(storage: AsyncStorage): Promise<ReadResult> {
+async function readStorage(storage: AsyncStorage): Promise<ReadResult> {
   const [rootText, storedKeys] = await Promise.all([
     storage.getItem(ROOT_KEY),
     listStoredChunkKeys(storage),
@@ -48,5 +48,21 @@ export async function readStorage(storage: AsyncStorage): Promise<ReadResult> {
   return {
     result: { status: 'loaded', data: decoded.data },
     base: { root: { ...root, quarantinedKeys } },
+  };
+}
+
+/**
+ * Returns `readStorage` for one process. After a failed read, iOS reports that key as absent until
+ * the next launch, so later corruption is reported as the same read error.
+ */
+export function createStorageReader(storage: AsyncStorage): () => Promise<ReadResult> {
+  let readError: unknown;
+  return async () => {
+    const snapshot = await readStorage(storage).catch((error: unknown) => {
+      readError = error;
+      throw error;
+    });
+    if (readError && snapshot.result.status === 'corrupt') throw readError;
+    return snapshot;
   };
 }

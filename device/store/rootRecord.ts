@@ -7,6 +7,10 @@ const STORAGE_VERSION = 1;
 const PERSIST_KEY = 'tideline';
 export const ROOT_KEY = KEY_PREFIX + PERSIST_KEY;
 
+// iOS keeps a value of this length or more in a file, which it replaces atomically. Replacing it
+// with a shorter value deletes the file first, so the root is always padded to this length.
+const MIN_ROOT_LENGTH = 1025;
+
 /** The index of the stored data. Writing it is the commit point of every change. */
 export interface RootRecord {
   version: number;
@@ -72,7 +76,10 @@ export async function writeRoot(storage: AsyncStorage, root: RootRecord): Promis
   // own. It swallows write errors unless `writeFailHandler` rethrows them.
   const persistoid = createPersistoid({
     key: PERSIST_KEY,
-    storage,
+    storage: {
+      ...storage,
+      setItem: (key, text: string) => storage.setItem(key, text.padEnd(MIN_ROOT_LENGTH)),
+    },
     writeFailHandler(error) {
       throw error;
     },

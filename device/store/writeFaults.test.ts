@@ -130,6 +130,23 @@ describe('process termination', () => {
     expect(states).toEqual([OLD_RESULT, EMPTY_RESULT]);
   });
 
+  test('at any write that shortens a long root leaves all data or none', async () => {
+    const spends = Array.from({ length: 800 }, (_, index) =>
+      buildSpend({ id: `spend-${index}`, note: 'n'.repeat(10_000) }),
+    );
+    const entries = await encodeEntries(buildStoredData({ spends }));
+    expect(entries[ROOT_KEY].trim().length).toBeGreaterThan(1024);
+    const states = await listReloadedStates(entries, (store) => store.clear());
+    expect(states.map(({ status }) => status)).toEqual(['loaded', 'empty']);
+  });
+
+  test('leaves values that iOS does not list, which a later erase removes', async () => {
+    const { storage, store } = await openOldData();
+    storage.getAllKeys = async () => [ROOT_KEY];
+    await store.clear();
+    expect(storage.getEntries()).toEqual({});
+  });
+
   test('at any write of a recovery leaves the corrupt data or the new data', async () => {
     const states = await listReloadedStates({ [ROOT_KEY]: '{"vers' }, (store) =>
       saveCollections(store, OLD_DATA),
