@@ -6,7 +6,14 @@ import { importCsv } from '../csv';
 import { createFaultyAsyncStorage } from '../faultyAsyncStorage';
 import { createLockedSecrets } from '../lockedSecrets';
 import { buildStoredData, encodeEntries, reloadData } from '../storedData';
-import { changeAppState, fillFields, pressButton, pressControl, renderApp } from './renderApp';
+import {
+  changeAppState,
+  fillFields,
+  pressButton,
+  pressControl,
+  queryTab,
+  renderApp,
+} from './renderApp';
 
 /** Renders the app on the device Store, after `injectFault` has configured its AsyncStorage. */
 async function renderOnDeviceStore(injectFault?) {
@@ -20,10 +27,6 @@ async function addAccount(name) {
   await pressButton('Add account');
   await fillFields({ Name: name, Balance: '10' });
   await pressButton('Save');
-}
-
-function queryForecastTab() {
-  return screen.queryByRole('tab', { name: 'Forecast' });
 }
 
 describe('a failed write', () => {
@@ -79,8 +82,15 @@ describe('loading', () => {
     expect(screen.getByText('Could not open your data')).toBeOnTheScreen();
     storage.clearFaults();
     await pressButton('Retry');
-    expect(queryForecastTab()).toBeOnTheScreen();
+    expect(queryTab('Forecast')).toBeOnTheScreen();
     expect(storage.writeCount).toBe(0);
+  });
+
+  test('erasing is offered only once a retry has failed too', async () => {
+    await renderOnDeviceStore((faulty) => faulty.failReads());
+    expect(screen.queryByText('Erase all data')).not.toBeOnTheScreen();
+    await pressButton('Retry');
+    expect(screen.getByText('Erase all data')).toBeOnTheScreen();
   });
 
   test('a read that hangs offers Retry after 5 s', async () => {
@@ -91,13 +101,13 @@ describe('loading', () => {
     expect(screen.getByText('This is taking longer than usual')).toBeOnTheScreen();
     storage.clearFaults();
     await pressButton('Retry');
-    expect(queryForecastTab()).toBeOnTheScreen();
+    expect(queryTab('Forecast')).toBeOnTheScreen();
   });
 
   test('an inaccessible keychain keeps the data closed until Retry finds the lock', async () => {
     const secrets = Object.assign(await createLockedSecrets(), { isFailing: true });
     await renderApp({ plan: buildPlan(), secrets });
-    expect(queryForecastTab()).not.toBeOnTheScreen();
+    expect(queryTab('Forecast')).not.toBeOnTheScreen();
     secrets.isFailing = false;
     await pressButton('Retry');
     expect(screen.getByText('Tideline is locked')).toBeOnTheScreen();
@@ -124,7 +134,7 @@ describe('a screen that crashes', () => {
   test('leads back to Forecast', async () => {
     isCrashing = false;
     await pressButton('Back to Forecast');
-    expect(queryForecastTab()).toBeOnTheScreen();
+    expect(queryTab('Forecast')).toBeOnTheScreen();
   });
 
   test('still exports the whole plan', async () => {
@@ -140,6 +150,6 @@ describe('a screen that crashes', () => {
     isCrashing = false;
     await pressButton('Erase everything');
     expect(services.store.data).toBeUndefined();
-    expect(queryForecastTab()).toBeOnTheScreen();
+    expect(queryTab('Forecast')).toBeOnTheScreen();
   });
 });

@@ -7,6 +7,8 @@ import { createMemoryFiles } from '../memoryFiles';
 import { createMemorySecrets } from '../memorySecrets';
 import { createMemoryStore } from '../memoryStore';
 
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
+
 /** Renders the whole app on TODAY with `plan` stored, and returns the services that it was given. */
 export async function renderApp({ plan = undefined, ...overrides } = {}) {
   const services = {
@@ -36,7 +38,11 @@ export function pressButton(name) {
 }
 
 export function openTab(name) {
-  return pressControl(Platform.OS === 'ios' ? 'button' : 'tab', name);
+  return pressControl(TAB_ROLE, name);
+}
+
+export function queryTab(name) {
+  return screen.queryByRole(TAB_ROLE, { name });
 }
 
 /** Types each text into the field that its key labels. */

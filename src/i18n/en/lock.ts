@@ -24,11 +24,15 @@ export const lock = {
       unavailable: 'Set this up in your phone’s settings first',
     },
     changePin: 'Change PIN',
-    setUpAgainHint: 'If it stopped working after a change on your phone',
+    setUpAgainHint: 'If it has stopped working',
     warningTitle: 'A forgotten PIN cannot be reset',
     warning: 'The only way back in is to erase everything, so keep a recent export somewhere safe.',
-    saved: { off: 'App lock is off', pin: 'App lock is on', biometric: 'App lock is on' },
-    pinChanged: 'PIN changed',
+    saved: {
+      off: 'App lock is off',
+      pin: 'App lock is on',
+      biometric: 'App lock is on',
+      changePin: 'PIN changed',
+    },
     enrolmentFailed: '{{name}} was not set up. Your PIN will unlock Tideline.',
     failed: 'Could not change the lock, try again',
   },
@@ -59,6 +63,6 @@ export const lock = {
     forgotPin: 'Forgot PIN?',
     forgotTitle: 'Erase everything and start again?',
     forgotMessage:
-      'Your PIN cannot be reset. The only way back in is to erase all your data from this phone, which cannot be undone. If you have a CSV export, you can import it afterwards.',
+      'Your PIN cannot be reset. The only way back in is to erase all your data from this phone. If you have a CSV export, you can import it afterwards.',
   },
 } as const;

@@ -36,7 +36,7 @@ export const storage = {
     title: 'Erase all data?',
     message:
       'This deletes everything in Tideline from this phone, and turns off the app lock. It cannot be undone.',
-    acknowledgement: 'I understand that my data will be gone for good',
+    acknowledgement: 'I understand that this cannot be undone',
     failed: 'Could not erase your data, try again',
   },
   crash: {

@@ -11,14 +11,20 @@ export function AppLockScreen() {
   const { t } = useTranslation();
   const biometry = useBiometry();
   const [request, setRequest] = useState<LockRequest>();
-  const showOptions = () => setRequest(undefined);
+  const [error, setError] = useState<string>();
+
+  function showOptions(changeError?: string) {
+    setError(changeError);
+    setRequest(undefined);
+  }
+
   // Back cancels a change in progress instead of leaving the screen.
-  usePreventRemove(request !== undefined, showOptions);
+  usePreventRemove(request !== undefined, () => showOptions());
 
   return (
     <StackScreen title={t('lock.title')}>
       {request === undefined ? (
-        <LockOptions biometry={biometry} onRequest={setRequest} />
+        <LockOptions biometry={biometry} error={error} onRequest={setRequest} />
       ) : (
         <CenteredScreen hasHeader>
           <LockChangeSteps request={request} biometryType={biometry.type} onDone={showOptions} />

@@ -22,6 +22,7 @@ export function LockScreen() {
   const biometricKey = {
     label: t(`lock.biometry.${biometry.type}.unlock`),
     icon: biometry.icon,
+    caption: biometry.type === 'faceId' ? name : undefined,
     onPress: retryPrompt,
   };
 

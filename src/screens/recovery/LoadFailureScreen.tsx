@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/ui/Button';
 import type { IconCircleProps } from '../../components/ui/IconCircle';
 import { DEFAULT_STORED_DATA } from '../../services/store';
-import { useAppDispatch } from '../../state/hooks';
+import { useAppDispatch, useAppSelector } from '../../state/hooks';
 import { loadData } from '../../state/persistence/loadData';
 import { flushData } from '../../state/persistence/saveData';
 import { dataLoaded, type LoadFailure } from '../../state/slices/storageSlice';
@@ -26,6 +26,8 @@ export function LoadFailureScreen({ failure, onImport }: LoadFailureScreenProps)
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const isRetryable = failure !== 'corrupt' && failure !== 'newerVersion';
+  const hasRetried = useAppSelector((state) => state.storage.loadId > 1);
+  const isErasable = hasRetried && (failure === 'unreadable' || failure === 'lockUnreadable');
 
   function startImport() {
     onImport();
@@ -44,7 +46,7 @@ export function LoadFailureScreen({ failure, onImport }: LoadFailureScreenProps)
       message={t(`storage.failures.${failure}.message`)}
     >
       {isRetryable && <Button label={t('storage.retry')} onPress={() => dispatch(loadData())} />}
-      {failure === 'lockUnreadable' && <EraseButton />}
+      {isErasable && <EraseButton />}
       {failure === 'corrupt' && (
         <>
           <Button label={t('storage.importCsv')} onPress={startImport} />

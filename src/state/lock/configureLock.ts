@@ -14,14 +14,16 @@ interface LockChange {
 }
 
 function writeLock({ mode, newPin, enrolmentPrompt }: LockChange): AppThunk<Promise<void>> {
-  return async (dispatch, _, { secrets }) => {
+  return async (dispatch, getState, { secrets }) => {
     if (mode === 'off') {
       await secrets.clear();
       dispatch(lockConfigured(LOCK_OFF));
       return;
     }
     // The next launch would discard the lock of a Store that has never had a commit.
-    if (!(await dispatch(flushData()))) throw new Error('The commit before a lock change failed');
+    if (getState().lock.mode === 'off' && !(await dispatch(flushData()))) {
+      throw new Error('The commit that precedes enabling the lock failed');
+    }
     const pinHash = newPin === undefined ? await readLockEntry(secrets) : await hashPin(newPin);
     if (!pinHash) throw new Error(`Lock mode "${mode}" requires a PIN`);
     const hasEnrolmentFailed =

@@ -10,12 +10,13 @@ const DIGIT_ROWS = [
   ['7', '8', '9'],
 ];
 const TALL_SCREEN_HEIGHT = 760;
-const MAX_DIGIT_FONT_SCALE = 1.3;
+const MAX_KEY_FONT_SCALE = 1.3;
 
 export interface KeyProps {
   label: string;
   /** Shown in place of `label`. */
   icon?: IconName;
+  caption?: string;
   isDisabled?: boolean;
   onPress(): void;
 }
@@ -32,7 +33,7 @@ function KeyCell({ children }: { children?: ReactNode }) {
   );
 }
 
-function Key({ label, icon, isDisabled, onPress }: KeyProps) {
+function Key({ label, icon, caption, isDisabled, onPress }: KeyProps) {
   return (
     <KeyCell>
       <Pressable
@@ -46,8 +47,13 @@ function Key({ label, icon, isDisabled, onPress }: KeyProps) {
         {icon ? (
           <Icon name={icon} size={30} tone="primary" />
         ) : (
-          <Text size={30} maxFontSizeMultiplier={MAX_DIGIT_FONT_SCALE}>
+          <Text size={30} maxFontSizeMultiplier={MAX_KEY_FONT_SCALE}>
             {label}
+          </Text>
+        )}
+        {caption !== undefined && (
+          <Text size={11} tone="secondary" maxFontSizeMultiplier={MAX_KEY_FONT_SCALE}>
+            {caption}
           </Text>
         )}
       </Pressable>

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { showToast, type ToastOptions } from '../../../components/overlays/toast';
+import { showToast } from '../../../components/overlays/toast';
 import type { BiometryType } from '../../../services/secrets';
 import { useAppDispatch, useAppSelector } from '../../../state/hooks';
 import { configureLock } from '../../../state/lock/configureLock';
@@ -15,7 +15,7 @@ export type LockRequest = LockMode | 'changePin';
 interface LockChangeStepsProps {
   request: LockRequest;
   biometryType: BiometryType;
-  onDone(): void;
+  onDone(error?: string): void;
 }
 
 /** Asks for the current PIN if there is one, then for a new PIN if needed, and applies `request`. */
@@ -25,12 +25,15 @@ export function LockChangeSteps({ request, biometryType, onDone }: LockChangeSte
   const currentMode = useAppSelector(selectLockMode);
   const [isChoosingPin, setIsChoosingPin] = useState(currentMode === 'off');
 
-  function describeResult(mode: LockMode | undefined): ToastOptions {
-    if (mode === undefined) return { message: t('lock.settings.failed'), isError: true };
-    if (request === 'changePin') return { message: t('lock.settings.pinChanged') };
-    if (request === mode) return { message: t(`lock.settings.saved.${mode}`) };
-    const name = t(`lock.biometry.${biometryType}.name`);
-    return { message: t('lock.settings.enrolmentFailed', { name }), isError: true };
+  function reportResult(mode: LockMode | undefined) {
+    if (mode === undefined) {
+      onDone(t('lock.settings.failed'));
+    } else if (request === 'biometric' && mode !== request) {
+      onDone(t('lock.settings.enrolmentFailed', { name: t(`lock.biometry.${biometryType}.name`) }));
+    } else {
+      showToast({ message: t(`lock.settings.saved.${request}`) });
+      onDone();
+    }
   }
 
   async function applyRequest(newPin?: string) {
@@ -40,8 +43,7 @@ export function LockChangeSteps({ request, biometryType, onDone }: LockChangeSte
       newPin,
       enrolmentPrompt: request === 'biometric' ? prompt : undefined,
     };
-    showToast(describeResult(await dispatch(configureLock(change))));
-    onDone();
+    reportResult(await dispatch(configureLock(change)));
   }
 
   if (isChoosingPin) return <NewPinEntry onConfirmed={applyRequest} />;

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { useAnnouncement } from '../../../components/hooks/useAnnouncement';
 import { ScreenScroll } from '../../../components/layout/screenContent';
 import { Card } from '../../../components/ui/Card';
 import { Notice } from '../../../components/ui/Notice';
@@ -13,12 +14,15 @@ import type { LockRequest } from './LockChangeSteps';
 
 interface LockOptionsProps {
   biometry: Biometry;
+  /** Why the last change did not apply. */
+  error?: string;
   onRequest(request: LockRequest): void;
 }
 
-export function LockOptions({ biometry, onRequest }: LockOptionsProps) {
+export function LockOptions({ biometry, error, onRequest }: LockOptionsProps) {
   const { t } = useTranslation();
   const currentMode = useAppSelector(selectLockMode);
+  useAnnouncement(error);
 
   function buildOption(mode: LockMode) {
     const isDisabled = mode === 'biometric' && !biometry.isAvailable;
@@ -32,6 +36,7 @@ export function LockOptions({ biometry, onRequest }: LockOptionsProps) {
 
   return (
     <ScreenScroll>
+      {error !== undefined && <Notice tone="negative" message={error} />}
       <Card title={t('lock.settings.heading')}>
         <Text size={14} tone="secondary" className="-mt-2">
           {t('lock.settings.explanation')}

@@ -9,7 +9,7 @@ export function NewPinEntry({ onConfirmed }: { onConfirmed(pin: string): Promise
   const [firstPin, setFirstPin] = useState<string>();
   const [mismatchCount, setMismatchCount] = useState(0);
   const step = firstPin === undefined ? 'new' : 'confirm';
-  useAnnouncement(t('lock.pin.confirmTitle'), step === 'confirm' ? 1 : 0);
+  useAnnouncement(step === 'confirm' ? t('lock.pin.confirmTitle') : undefined);
 
   async function submitPin(pin: string) {
     if (firstPin === undefined) {

@@ -45,7 +45,7 @@ export function PinEntry(props: PinEntryProps) {
   }
 
   return (
-    <View className={`items-center self-center ${useIsTallScreen() ? 'gap-4' : 'gap-1'}`}>
+    <View className={`items-center self-stretch ${useIsTallScreen() ? 'gap-4' : 'gap-2'}`}>
       <View className="gap-1">
         <Text role="heading" size={20} weight="bold" className="text-center">
           {title}
