@@ -17,6 +17,8 @@ export interface FormFields<Input> {
   control: Control<RawValues>;
   initialInput: Partial<Input>;
   mountedFields: Set<string>;
+  /** Called before each submit is validated, so that a control can commit pending text. */
+  submitListeners: Set<() => void>;
   fromRawValue(field: string, rawValue: unknown): unknown;
   /** Revalidates every field while any shows an error, since the rules relate fields. */
   refreshErrors(): void;
@@ -41,6 +43,7 @@ export function useEditorForm<Input, Result = Input>(
 ): EditorForm<Input, Result> {
   const { t } = useTranslation();
   const [mountedFields] = useState(() => new Set<string>());
+  const [submitListeners] = useState(() => new Set<() => void>());
   const { yupSchema, toRawValue, fromRawValue, evaluateValues } = createFormSchema(definition, {
     format: useFormat(),
     mountedFields,
@@ -72,6 +75,7 @@ export function useEditorForm<Input, Result = Input>(
     subscribe,
     refreshErrors,
     mountedFields,
+    submitListeners,
     fromRawValue,
     evaluateInput,
     setInput(field, value) {
@@ -80,6 +84,7 @@ export function useEditorForm<Input, Result = Input>(
       refreshErrors();
     },
     submitForm(onValid) {
+      submitListeners.forEach((listener) => listener());
       void handleSubmit(() => onValid(evaluateInput().result as Result))();
     },
     resetForm(input) {

@@ -22,7 +22,13 @@ export function CategoryField<Input>(props: CategoryFieldProps<Input>) {
   }
 
   if (isAdding) {
-    return <NewCategoryPanel onAdd={selectAddedCategory} onCancel={() => setIsAdding(false)} />;
+    return (
+      <NewCategoryPanel
+        parentForm={props.form}
+        onAdd={selectAddedCategory}
+        onCancel={() => setIsAdding(false)}
+      />
+    );
   }
   const options = [undefined, ...categories.map((category) => category.id)].map((value) => {
     const { name, color } = getCategory(value);

@@ -1,7 +1,8 @@
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { TextField } from '../../components/forms/TextField';
-import { useEditorForm } from '../../components/forms/useEditorForm';
+import { useEditorForm, type FormFields } from '../../components/forms/useEditorForm';
 import { Button } from '../../components/ui/Button';
 import { IconButton } from '../../components/ui/IconButton';
 import { COLLECTIONS } from '../../domain/collections';
@@ -12,12 +13,14 @@ import { useAddCategory } from './useAddCategory';
 const MAX_SUGGESTION_COUNT = 6;
 
 interface NewCategoryPanelProps {
+  /** Submitting this form also adds a name that is typed but not yet added. */
+  parentForm: Pick<FormFields<unknown>, 'submitListeners'>;
   onAdd(categoryId: string): void;
   onCancel(): void;
 }
 
 /** Adds a category in place, so that it needs no overlay of its own inside a sheet. */
-export function NewCategoryPanel({ onAdd, onCancel }: NewCategoryPanelProps) {
+export function NewCategoryPanel({ parentForm, onAdd, onCancel }: NewCategoryPanelProps) {
   const { t } = useTranslation();
   const addCategory = useAddCategory();
   const form = useEditorForm<{ name: string }>({
@@ -34,6 +37,15 @@ export function NewCategoryPanel({ onAdd, onCancel }: NewCategoryPanelProps) {
   }
 
   const submitName = () => form.submitForm(({ name }) => addNamedCategory(name));
+
+  useEffect(() => {
+    function addPendingName() {
+      const { name } = form.evaluateInput().result;
+      if (name !== undefined) addNamedCategory(name);
+    }
+    parentForm.submitListeners.add(addPendingName);
+    return () => void parentForm.submitListeners.delete(addPendingName);
+  });
 
   return (
     <View className="gap-2">
