@@ -66,8 +66,9 @@ export const budgets = {
       year: 'Year',
     },
     namePlaceholder: 'Such as Groceries',
+    nameSuggestions: ['Groceries', 'Eating out', 'Fuel', 'Going out', 'Clothes', 'Gifts'],
     start: 'Starts on',
-    startHint: 'Pick any day, such as payday. Each period follows on from it.',
+    startHint: 'Any day will do, such as payday.',
     account: 'Paid from',
     moreSummary: 'Low and high amounts',
     currentPreview:

@@ -10,7 +10,7 @@ export const spends = {
   futureMessage: 'A spend is money that has already gone. Plan a later one as a one-off expense.',
   planOneOff: 'Plan it as a one-off',
   isInBalance: 'Already in the balance',
-  isInBalanceHint: 'Turn on if {{balance, money}} on {{date, day}} was after this spend.',
+  isInBalanceHint: 'Turn on if your balance of {{balance, money}} includes it.',
   beforeBalanceDate:
     'Your balance of {{balance, money}} on {{date, day}} is taken to include this.',
   saved: 'Spend saved',

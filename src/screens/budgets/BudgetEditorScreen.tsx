@@ -5,7 +5,6 @@ import { DateField } from '../../components/forms/DateField';
 import { EditorScreen, useCloseEditor } from '../../components/forms/EditorScreen';
 import { FoldingCard } from '../../components/forms/FoldingCard';
 import { MoneyField } from '../../components/forms/MoneyField';
-import { TextField } from '../../components/forms/TextField';
 import { DeleteDialog } from '../../components/overlays/DeleteDialog';
 import { Card } from '../../components/ui/Card';
 import { deleteRecords } from '../../domain/edits/deleteRecords';
@@ -16,6 +15,7 @@ import { AccountField } from '../shared/AccountField';
 import { useEditedRecord } from '../shared/useEditedRecord';
 import { usePlanEditor } from '../shared/usePlanEditor';
 import { BudgetCategoryField } from './components/BudgetCategoryField';
+import { BudgetNameField } from './components/BudgetNameField';
 import { BudgetPeriodField } from './components/BudgetPeriodField';
 import { BudgetPreview } from './components/BudgetPreview';
 import { useBudgetForm } from './useBudgetForm';
@@ -55,12 +55,7 @@ export function BudgetEditorScreen({ route, navigation }: ScreenProps<'BudgetEdi
     >
       <BudgetPeriodField form={form} isNew={!existing} />
       <Card>
-        <TextField
-          form={form}
-          name="name"
-          label={t('common.name')}
-          placeholder={t('budgets.editor.namePlaceholder')}
-        />
+        <BudgetNameField form={form} />
         <MoneyField form={form} name="amount" label={t('common.amount')} />
         <BudgetCategoryField form={form} isNew={!existing} />
         <AccountField form={form} name="accountId" label={t('budgets.editor.account')} />

@@ -11,7 +11,7 @@ import type { Violation } from '../../../domain/validation/violation';
 import { useAppSelector } from '../../../state/hooks';
 import { selectToday } from '../../../state/selectors/planSelectors';
 
-const PRESET_DAY_COUNTS = [7, 30, 90, 365];
+const PRESET_DAY_COUNTS = [30, 90, 365];
 
 interface CustomRangeSheetProps {
   initialRange: DayRange;

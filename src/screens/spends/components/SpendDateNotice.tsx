@@ -30,6 +30,7 @@ export function SpendDateNotice({ form, isNew, onNavigate }: SpendDateNoticeProp
       initialFields: {
         kind: 'oneoff',
         direction: 'out',
+        scenarioId: undefined,
         name: note ?? budget?.name,
         expected: amount,
         start: date,
