@@ -2,7 +2,8 @@ import { Canvas, DashPathEffect, Group, Line, Path, Rect } from '@shopify/react-
 import { useThemeColors } from '../../theme/theme';
 import type { ChartData, ChartSeries } from './chartData';
 import type { ChartLayout } from './chartLayout';
-import { buildAreaPath, buildLinePath, getValueY, type Plot } from './plot';
+import { buildAreaPath, buildLinePath } from './paths';
+import { getValueY, type Plot } from './plot';
 import { SeriesLine } from './SeriesLine';
 
 const SERIES_STROKE_WIDTH = 2.5;
@@ -25,7 +26,7 @@ function HorizontalLine({ plot, value, color, isDashed }: HorizontalLineProps) {
   );
 }
 
-/** Builds the SVG paths of a chart. A series with no day in the range has none. */
+/** Builds the paths of a chart. A series with no day in the range has none. */
 function buildPaths({ series, band }: ChartData, { plot, pointsBySeries }: ChartLayout) {
   const getPoints = (each: ChartSeries | undefined) => (each && pointsBySeries.get(each)) ?? [];
   const upperPoints = getPoints(band?.upper);

@@ -10,7 +10,7 @@ import {
   MAX_LABEL_SCALE,
   type ChartLayout,
 } from './chartLayout';
-import { getCenteredLeft, getDayX, getValueY } from './plot';
+import { getCenteredLeft, getDayX, getPosition, getValueY } from './plot';
 
 const DAY_LABEL_WIDTH = 96;
 const MARKER_LABEL_PADDING = 14;
@@ -52,10 +52,9 @@ export function AxisLabels({ layout }: { layout: ChartLayout }) {
 }
 
 export function LabelledMarker({ marker, layout }: { marker: ChartMarker; layout: ChartLayout }) {
-  const { label, tone, day, value } = marker;
+  const { label, tone } = marker;
   const borderColor = useThemeColors()[tone];
-  const x = getDayX(layout.plot, day);
-  const y = getValueY(layout.plot, value);
+  const { x, y } = getPosition(layout.plot, marker);
   const width = estimateTextWidth(label, LABEL_SIZE * layout.labelScale) + MARKER_LABEL_PADDING;
   const minLeft = layout.plot.left - AXIS_GAP;
   const left = minLeft + getCenteredLeft(x - minLeft, width, layout.width - minLeft);

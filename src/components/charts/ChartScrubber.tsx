@@ -12,7 +12,7 @@ import type { Tone } from '../../theme/tokens';
 import { listAllSeries, type ChartData } from './chartData';
 import { ChartDot } from './ChartDot';
 import type { ChartLayout } from './chartLayout';
-import { getCenteredLeft, getDayX, getValueY } from './plot';
+import { getCenteredLeft, getDayX, getPosition, getTappedDay, type Position } from './plot';
 import { measureTooltip, ScrubTooltip } from './ScrubTooltip';
 import { useScrubGesture } from './useScrubGesture';
 
@@ -20,7 +20,7 @@ import { useScrubGesture } from './useScrubGesture';
 const MAX_HEADER_HEIGHT = 104;
 const NO_VALUE_TEXT = '–';
 
-type DotPosition = { x: number; y: number } | null;
+type DotPosition = Position | null;
 
 interface ScrubDotProps {
   positions: SharedValue<DotPosition[]>;
@@ -63,19 +63,20 @@ export function ChartScrubber({ data, layout, onSelectDay }: ChartScrubberProps)
 
   function showReadout(day: Day) {
     const amounts = allSeries.map(({ start, values }) => values[day - start]);
-    const x = getDayX(plot, day);
     texts.set([
       `${formatShortWeekday(getWeekday(day))} ${formatFullDay(day)}`,
       ...amounts.map((amount) => (amount === undefined ? NO_VALUE_TEXT : formatMoney(amount))),
     ]);
     dotPositions.set(
-      amounts.map((amount) => (amount === undefined ? null : { x, y: getValueY(plot, amount) })),
+      amounts.map((amount) =>
+        amount === undefined ? null : getPosition(plot, { day, value: amount }),
+      ),
     );
   }
 
   const { gesture, scrubbedDay, chartWindowY } = useScrubGesture(plot, {
     onScrubDay: showReadout,
-    onTapDay: (day) => onSelectDay?.(day),
+    onTap: (position) => onSelectDay?.(getTappedDay(plot, position, data.marker)),
   });
 
   const widestValue = formatMoney(-Math.max(plot.extent.max, -plot.extent.min));

@@ -1,8 +1,7 @@
-import { Path } from '@shopify/react-native-skia';
+import { Path, type SkPath } from '@shopify/react-native-skia';
 
 interface SeriesLineProps {
-  /** An SVG path. */
-  path: string;
+  path: SkPath;
   /** Inherited from the enclosing `Group` if absent. */
   color?: string;
   strokeWidth: number;

@@ -4,6 +4,13 @@ import type { ChartPoint } from './thinning';
 /** In minor units. It keeps the ticks of a flat or tiny series at whole amounts. */
 const MIN_VALUE_SPAN = 10_00;
 
+const MARKER_TOUCH_RADIUS = 22;
+
+export interface Position {
+  x: number;
+  y: number;
+}
+
 export interface ValueExtent {
   min: number;
   max: number;
@@ -48,25 +55,15 @@ export function getCenteredLeft(x: number, width: number, containerWidth: number
   return Math.max(0, Math.min(containerWidth - width, x - width / 2));
 }
 
-function roundCoordinate(coordinate: number): number {
-  return Math.round(coordinate * 10) / 10;
+export function getPosition(plot: Plot, { day, value }: ChartPoint): Position {
+  return { x: getDayX(plot, day), y: getValueY(plot, value) };
 }
 
-/** Builds an SVG path of straight segments through `points`, which must not be empty. */
-export function buildLinePath(plot: Plot, points: readonly ChartPoint[]): string {
-  const coordinates = points.map(
-    ({ day, value }) =>
-      `${roundCoordinate(getDayX(plot, day))} ${roundCoordinate(getValueY(plot, value))}`,
-  );
-  // The first segment has no length, so that a single point is drawn as a dot.
-  return `M${coordinates[0]}L${coordinates.join('L')}`;
-}
-
-/** Builds a closed SVG path around the area between two lines. */
-export function buildAreaPath(
-  plot: Plot,
-  upperPoints: readonly ChartPoint[],
-  lowerPoints: readonly ChartPoint[],
-): string {
-  return `${buildLinePath(plot, upperPoints.concat([...lowerPoints].reverse()))}Z`;
+/** Returns the day at `tap`, or that of `marker` for a tap on it, as a finger covers many days. */
+export function getTappedDay(plot: Plot, tap: Position, marker: ChartPoint | undefined): Day {
+  if (marker) {
+    const { x, y } = getPosition(plot, marker);
+    if (Math.hypot(tap.x - x, tap.y - y) <= MARKER_TOUCH_RADIUS) return marker.day;
+  }
+  return getDayAtX(plot, tap.x);
 }

@@ -7,7 +7,7 @@ import {
 import { useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import type { Day } from '../../domain/day';
-import { getDayAtX, type Plot } from './plot';
+import { getDayAtX, type Plot, type Position } from './plot';
 
 const DRAG_THRESHOLD = 8;
 const LONG_PRESS_MS = 350;
@@ -15,14 +15,14 @@ const LONG_PRESS_MS = 350;
 interface ScrubCallbacks {
   /** Called on the JavaScript thread each time that the day under the finger changes. */
   onScrubDay(day: Day): void;
-  onTapDay(day: Day): void;
+  onTap(position: Position): void;
 }
 
 /**
  * Scrubs after a horizontal drag or a long press, and leaves a vertical drag to the scroll view.
  * `scrubbedDay` is null while no finger is scrubbing.
  */
-export function useScrubGesture(plot: Plot, { onScrubDay, onTapDay }: ScrubCallbacks) {
+export function useScrubGesture(plot: Plot, { onScrubDay, onTap }: ScrubCallbacks) {
   const scrubbedDay = useSharedValue<Day | null>(null);
   const chartWindowY = useSharedValue(0);
 
@@ -38,9 +38,9 @@ export function useScrubGesture(plot: Plot, { onScrubDay, onTapDay }: ScrubCallb
     'worklet';
     scrubbedDay.set(null);
   };
-  const reportTap = ({ x }: { x: number }) => {
+  const reportTap = ({ x, y }: Position) => {
     'worklet';
-    scheduleOnRN(onTapDay, getDayAtX(plot, x));
+    scheduleOnRN(onTap, { x, y });
   };
 
   const drag = usePanGesture({

@@ -90,6 +90,7 @@ function PresentedSheet({ title, subtitle, onClose, headerActions, footer, child
           <IconButton icon="close" label={t('common.close')} onPress={closeSheet} />
         </View>
         <ScrollView
+          tabIndex={0}
           keyboardShouldPersistTaps="handled"
           onContentSizeChange={(_, measuredHeight) => setContentHeight(measuredHeight)}
         >
