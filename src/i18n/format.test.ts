@@ -52,3 +52,14 @@ test.each(['{{balance, money}}', '$t(common.save)', '$& <b>'])(
     expect(t('common.archivedName', { name })).toBe(`${name} (archived)`);
   },
 );
+
+test.each([
+  [0, '0'],
+  [-40, '−0.40'],
+  [1_234_50, '+1,235'],
+  [-99_999_00, '−99,999'],
+  [99_999_50, '+100k'],
+  [NaN, 'Too large'],
+])('%d minor units are rounded for a calendar cell to %s', (amount, expected) => {
+  expect(createRegionFormat().formatSignedRoundedMoney(amount)).toBe(expected);
+});
