@@ -4,7 +4,7 @@ import type { Account } from '../domain/records';
 import { getBalances } from './series';
 import type { ForecastView } from './view';
 
-type Breach = 'pastLimit' | 'belowZero';
+export type Breach = 'pastLimit' | 'belowZero';
 
 /** Most severe first. `atRisk` is a breach on the worst line only. */
 export const ALERT_LEVELS = ['pastLimit', 'belowZero', 'atRisk'] as const;
