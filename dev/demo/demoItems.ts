@@ -61,7 +61,11 @@ export function buildDemoItems(today: Day): Pick<Plan, 'items' | 'itemChanges' |
         risePercent: toRate(4),
         riseFrom: addMonths(today, 8),
       }),
-      buildMonthly('Council tax', 164_00, 24, { categoryId: 'home' }),
+      buildMonthly('Council tax', 164_00, 24, {
+        risePercent: toRate(5),
+        riseFrom: addMonths(today, 11),
+        categoryId: 'home',
+      }),
       buildMonthly('Gas and electricity', 132_40, 9, {
         categoryId: 'bills',
         low: toMoney(98_00),
@@ -69,12 +73,33 @@ export function buildDemoItems(today: Day): Pick<Plan, 'items' | 'itemChanges' |
       }),
       buildMonthly('Water', 38_75, 22, { categoryId: 'bills' }),
       buildMonthly('Broadband and phones', 61_00, 3, { categoryId: 'bills' }),
-      buildMonthly('After-school club', 180_00, 25, { categoryId: 'children' }),
+      buildMonthly('After-school club', 180_00, 25, {
+        risePercent: toRate(8),
+        riseFrom: addMonths(today, 10),
+        categoryId: 'children',
+      }),
       buildMonthly('Monthly saving', 150_00, 20, { kind: 'transfer', toAccountId: 'savings' }),
-      buildOneOff('Car insurance', 486_00, 55, {
+      buildOneOff('Car insurance', 486_00, 235, {
         kind: 'recurring',
         scheduleUnit: 'year',
         categoryId: 'transport',
+      }),
+      buildMonthly('Pocket money', 60_00, 21, { kind: 'transfer', toAccountId: 'personal' }),
+      buildMonthly('Gym', 34_00, 6, { accountId: 'personal', categoryId: 'leisure' }),
+      buildMonthly('Music and TV', 21_98, 16, { accountId: 'personal', categoryId: 'leisure' }),
+      buildOneOff('Week by the sea', 1350_00, 205, {
+        accountId: 'savings',
+        kind: 'recurring',
+        scheduleUnit: 'year',
+        categoryId: 'leisure',
+      }),
+      buildOneOff('Clothes and presents', 450_00, 175, {
+        risePercent: toRate(8),
+        riseFrom: addMonths(today, 12),
+        kind: 'recurring',
+        scheduleUnit: 'month',
+        scheduleEvery: 3,
+        categoryId: 'children',
       }),
       buildOneOff('Car service', 240_00, 14, { categoryId: 'transport', high: toMoney(420_00) }),
       buildMonthly('Salary at the new job', 2790_00, 75, {
