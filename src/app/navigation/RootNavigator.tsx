@@ -2,6 +2,7 @@ import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { AccountEditorScreen } from '../../screens/accounts/AccountEditorScreen';
 import { AccountsScreen } from '../../screens/accounts/AccountsScreen';
+import { CanIAffordScreen } from '../../screens/answers/canIAfford/CanIAffordScreen';
 import { BudgetDetailScreen } from '../../screens/budgets/BudgetDetailScreen';
 import { BudgetEditorScreen } from '../../screens/budgets/BudgetEditorScreen';
 import { CategoriesScreen } from '../../screens/categories/CategoriesScreen';
@@ -35,6 +36,7 @@ export function RootNavigator({ startsOnImport }: { startsOnImport: boolean }) {
     >
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         <Stack.Screen name="Tabs" component={MainTabs} />
+        <Stack.Screen name="CanIAfford" component={CanIAffordScreen} />
         <Stack.Screen name="AppLock" component={AppLockScreen} />
         <Stack.Screen name="Settings" component={SettingsScreen} />
         <Stack.Screen name="Import" component={ImportScreen} />

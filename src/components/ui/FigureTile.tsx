@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useThemeColors } from '../../theme/theme';
 import type { Tone } from '../../theme/tokens';
@@ -18,15 +19,18 @@ export interface FigureTileProps {
   /** Small lines under the value. */
   captions?: readonly string[];
   onPress?(): void;
+  /** A separate control at the bottom of the tile. */
+  footer?: ReactNode;
 }
 
 /** One cell of a `TileGrid`. */
 export function FigureTile(props: FigureTileProps) {
-  const { icon, tone, label, value, valueTone, captions = [], onPress } = props;
+  const { icon, tone, label, value, valueTone, captions = [], onPress, footer } = props;
   const colors = useThemeColors();
   const labelParts = [label, value, ...captions];
+  const edgeStyle = { borderLeftColor: colors[tone] };
   const content = (
-    <View className="grow rounded-card border-l-4 p-3" style={{ borderLeftColor: colors[tone] }}>
+    <>
       <View className="mb-1 flex-row items-center gap-2">
         <IconCircle icon={icon} tone={tone} size={36} />
         <Text size={12} weight="medium" tone="secondary" className="flex-1">
@@ -41,14 +45,19 @@ export function FigureTile(props: FigureTileProps) {
           {caption}
         </Text>
       ))}
-    </View>
+    </>
   );
 
-  if (!onPress) {
+  if (!onPress || footer) {
     return (
-      <RowContainer labelParts={labelParts} className="grow">
-        <Card className="grow">{content}</Card>
-      </RowContainer>
+      <Card className="grow">
+        <View className="grow rounded-card border-l-4" style={edgeStyle}>
+          <RowContainer labelParts={labelParts} onPress={onPress} className="grow p-3">
+            {content}
+          </RowContainer>
+          {footer}
+        </View>
+      </Card>
     );
   }
   return (
@@ -58,7 +67,9 @@ export function FigureTile(props: FigureTileProps) {
       className=""
       fillsHeight
     >
-      {content}
+      <View className="grow rounded-card border-l-4 p-3" style={edgeStyle}>
+        {content}
+      </View>
     </PressableCard>
   );
 }

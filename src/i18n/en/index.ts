@@ -1,4 +1,5 @@
 export { accounts } from './accounts';
+export { answers } from './answers';
 export { budgets } from './budgets';
 export { calendar } from './calendar';
 export { categories } from './categories';

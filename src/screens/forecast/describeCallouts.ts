@@ -6,6 +6,7 @@ import type { Horizon } from '../../domain/horizon';
 import type { BalancePoint, Callout, Callouts, TargetCallout } from '../../engine/callouts';
 import type { ForecastView } from '../../engine/view';
 import type { Format } from '../../i18n/format';
+import type { CalloutOfferProps } from '../answers/CalloutOffer';
 import { ALERT_STYLES } from '../shared/alertStyles';
 
 interface CalloutContext {
@@ -18,6 +19,7 @@ interface CalloutContext {
 export interface CalloutDescription extends Omit<FigureTileProps, 'onPress'> {
   /** The day that the tile opens. */
   day: Day | undefined;
+  offer?: CalloutOfferProps;
 }
 
 function describeHorizon({ t, horizon }: CalloutContext): string {
@@ -101,6 +103,7 @@ function describeBreach(
     valueTone: 'negative',
     captions: captions.filter((text) => text !== undefined),
     day: date,
+    offer: expected.account && { accountId: expected.account.id, breach },
   };
 }
 
@@ -134,15 +137,19 @@ function describeCrossing(context: CalloutContext, { expected }: TargetCallout) 
 
 function describeTarget(context: CalloutContext, callout: TargetCallout): CalloutDescription {
   const { t } = context;
+  const { account, target, expected } = callout;
+  const isHeld =
+    expected?.date === context.view.projection.today && expected.fallsBelowDate === undefined;
   const { value, caption } = describeCrossing(context, callout);
   const captions = [getAccountName(context, callout), caption, describeWorstCrossing(t, callout)];
   return {
     icon: 'flag-outline',
     tone: 'transfer',
-    label: t('forecast.callouts.target', { amount: callout.target }),
+    label: t('forecast.callouts.target', { amount: target }),
     value,
     captions: captions.filter((text) => text !== undefined),
-    day: callout.expected?.date,
+    day: expected?.date,
+    offer: isHeld ? undefined : { account, target },
   };
 }
 

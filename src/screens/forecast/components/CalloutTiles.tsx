@@ -4,8 +4,11 @@ import { FigureTile } from '../../../components/ui/FigureTile';
 import type { Day } from '../../../domain/day';
 import { useFormat } from '../../../i18n/format';
 import { useAppSelector } from '../../../state/hooks';
+import { selectSafeToSpend } from '../../../state/selectors/answerSelectors';
 import { selectCallouts, selectForecastView } from '../../../state/selectors/forecastSelectors';
 import { selectHorizon } from '../../../state/selectors/viewSelectors';
+import { CalloutOffer } from '../../answers/CalloutOffer';
+import { SafeToSpendTile } from '../../answers/safeToSpend/SafeToSpendTile';
 import { describeCallouts } from '../describeCallouts';
 
 export function CalloutTiles({ onOpenDay }: { onOpenDay(day: Day): void }) {
@@ -14,11 +17,13 @@ export function CalloutTiles({ onOpenDay }: { onOpenDay(day: Day): void }) {
   const view = useAppSelector(selectForecastView);
   const horizon = useAppSelector(selectHorizon);
   const callouts = useAppSelector(selectCallouts);
+  const safeToSpend = useAppSelector(selectSafeToSpend);
   const [lowestTile, ...otherTiles] = describeCallouts({ t, format, view, horizon }, callouts).map(
-    ({ day, ...tile }, index) => (
+    ({ day, offer, ...tile }, index) => (
       <FigureTile
         key={index}
         {...tile}
+        footer={offer && <CalloutOffer {...offer} />}
         onPress={day === undefined ? undefined : () => onOpenDay(day)}
       />
     ),
@@ -26,6 +31,7 @@ export function CalloutTiles({ onOpenDay }: { onOpenDay(day: Day): void }) {
   return (
     <TileGrid>
       {lowestTile}
+      {safeToSpend && <SafeToSpendTile answer={safeToSpend} />}
       {otherTiles}
     </TileGrid>
   );

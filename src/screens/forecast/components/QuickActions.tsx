@@ -16,6 +16,13 @@ export function QuickActions() {
         label={t('forecast.whatIf')}
         onPress={() => navigation.navigate('Scenarios')}
       />
+      <QuickAction
+        icon="pricetag-outline"
+        tone="warning"
+        label={t('answers.afford.action')}
+        accessibilityLabel={t('answers.afford.title')}
+        onPress={() => navigation.navigate('CanIAfford')}
+      />
     </Card>
   );
 }
