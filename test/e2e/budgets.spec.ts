@@ -57,7 +57,7 @@ test('a start on payday is kept when the period changes', async ({ app }) => {
   await app.fillFields({ Amount: '900', 'Starts on': '25/12/2026' });
   await app.selectOption('Quarter');
   await saveFields(app);
-  await expect(getBudgetCard(app)).toContainText('25 Dec 2026 to 24 Mar');
+  await expect(getBudgetCard(app)).toContainText('25 Dec 2026 to 24 Mar 2027');
 });
 
 test('a low above the amount is refused', async ({ app }) => {
@@ -75,6 +75,14 @@ test('the editor says that a recurring outflow of the category also counts', asy
   await app.pickOption('Category', 'Food');
   await expect(app.getText('Both will be counted')).toBeVisible();
   await expect(app.getText('Veg box is already a recurring expense')).toBeVisible();
+});
+
+test('one tap gives a budget a category of its own name', async ({ app }) => {
+  await openBudgets(app, buildPlan());
+  await app.pressButton('Add budget');
+  await app.fillFields({ Name: 'Lunches' });
+  await app.pressButton('Categorise as Lunches');
+  await expect(app.getButton('Category, Lunches')).toBeVisible();
 });
 
 test('a budget that has not started has no figures', async ({ app }) => {

@@ -13,6 +13,7 @@ export const budgets = {
     year: '{{amount, money}} a year',
   },
   dayRange: '{{first, day}} to {{last, day}}',
+  dayRangeAcrossYears: '{{first, fullDay}} to {{last, fullDay}}',
   daysLeft_one: 'Last day',
   daysLeft_other: '{{count}} days left',
   startsOn: 'Starts on {{date, day}}',
@@ -75,6 +76,7 @@ export const budgets = {
       'This period runs from {{first, day}} to {{last, day}}, at about {{share, money}} a day.',
     firstPreview:
       'The first period runs from {{first, day}} to {{last, day}}, at about {{share, money}} a day.',
+    useNameAsCategory: 'Categorise as {{name}}',
     overlapTitle: 'Both will be counted',
     overlap_one:
       '{{name}} is already a recurring expense in this category. Leave it out of this amount.',

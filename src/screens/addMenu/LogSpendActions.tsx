@@ -35,7 +35,7 @@ export function LogSpendActions({ onSelect }: { onSelect(target: SpendSheetTarge
   return (
     <MenuSection title={t('spends.menu.logSection')}>
       {actions.map((action, index) => (
-        <View key={index} className="w-1/5 flex-row px-0.5">
+        <View key={index} className="w-1/4 flex-row">
           <QuickAction {...action} />
         </View>
       ))}

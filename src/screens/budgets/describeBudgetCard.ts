@@ -37,7 +37,7 @@ function describeOutlook(t: TFunction, { formatMoney }: Format, card: BudgetCard
       label: t('budgets.figures.projected'),
       value: formatMoney(card.projected),
       caption: describeProjectedOver(t, card.projectedOver),
-      captionTone: card.projectedOver <= 0 ? 'secondary' : 'warning',
+      captionTone: card.projectedOver <= 0 ? 'secondary' : STATUS_TONES[getBudgetStatus(card)],
       align: 'end',
     },
   ];

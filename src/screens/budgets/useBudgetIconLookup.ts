@@ -8,6 +8,9 @@ export function useBudgetIconLookup(): (budget: Budget) => IconCircleProps {
   const getCategory = useCategoryLookup();
   return ({ name, categoryId }) => {
     const { icon, color } = getCategory(categoryId);
-    return { icon: getCategoryIcon(name, icon), color };
+    return {
+      icon: getCategoryIcon(name, icon),
+      color: categoryId === undefined ? undefined : color,
+    };
   };
 }

@@ -10,6 +10,7 @@ import { useFormat } from '../../i18n/format';
 import { useAppSelector } from '../../state/hooks';
 import { selectSpending } from '../../state/selectors/spendingSelectors';
 import type { ScreenProps } from '../routes';
+import { describeDayRange } from '../shared/describeDayRange';
 import { useCategoryLookup } from '../shared/useCategoryLookup';
 import { SpendRow } from '../spends/SpendRow';
 import { SpendSheet, type SpendSheetTarget } from '../spends/SpendSheet';
@@ -40,7 +41,7 @@ export function CategoryEntriesScreen({ route }: ScreenProps<'CategoryEntries'>)
   const [spendTarget, setSpendTarget] = useState<SpendSheetTarget>();
 
   return (
-    <StackScreen title={name} subtitle={t('budgets.dayRange', { ...range })}>
+    <StackScreen title={name} subtitle={describeDayRange(t, range)}>
       <ScreenList
         data={category?.entries}
         renderItem={({ item: entry }) =>

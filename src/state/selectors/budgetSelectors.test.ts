@@ -5,10 +5,10 @@ function listRecentIds(records) {
   return selectRecentBudgets({ plan: buildPlan(records), today: TODAY }).map(({ id }) => id);
 }
 
-it('lists the nine most recently used budgets in plan order', () => {
-  const budgets = [...'abcdefghijk'].map((id) => buildBudget({ id }));
-  const spends = [buildSpend({ budgetId: 'k' })];
-  expect(listRecentIds({ budgets, spends })).toEqual([...'abcdefghk']);
+it('lists the eleven most recently used budgets in plan order', () => {
+  const budgets = [...'abcdefghijklm'].map((id) => buildBudget({ id }));
+  const spends = [buildSpend({ budgetId: 'm' })];
+  expect(listRecentIds({ budgets, spends })).toEqual([...'abcdefghijm']);
 });
 
 it('omits a budget that has not started', () => {

@@ -5,7 +5,7 @@ import { listBudgetCards } from '../../engine/budgets/cards';
 import type { RootState } from '../rootReducer';
 import { selectToday } from './planSelectors';
 
-const MAX_RECENT_BUDGET_COUNT = 9;
+const MAX_RECENT_BUDGET_COUNT = 11;
 
 const selectBudgets = (state: RootState) => state.plan.budgets;
 const selectSpends = (state: RootState) => state.plan.spends;

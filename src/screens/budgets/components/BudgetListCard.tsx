@@ -10,6 +10,7 @@ import { Text } from '../../../components/ui/Text';
 import type { Budget } from '../../../domain/records';
 import type { BudgetCard } from '../../../engine/budgets/cards';
 import { useFormat } from '../../../i18n/format';
+import { describeDayRange } from '../../shared/describeDayRange';
 import type { SpendSheetTarget } from '../../spends/SpendSheet';
 import { describeBudgetCard, type BudgetCardDescription } from '../describeBudgetCard';
 import { useBudgetIconLookup } from '../useBudgetIconLookup';
@@ -50,7 +51,7 @@ export const BudgetListCard = memo(function BudgetListCard(props: BudgetListCard
   const getBudgetIcon = useBudgetIconLookup();
   const description = card && describeBudgetCard(t, format, budget, card);
   const period = card
-    ? t('budgets.dayRange', { ...card.period })
+    ? describeDayRange(t, card.period)
     : t(`budgets.amountPerPeriod.${budget.period}`, { amount: budget.amount });
   const status = description?.status ?? t('budgets.startsOn', { date: budget.start });
   const labelParts = description ? listLabelParts(description) : [status];

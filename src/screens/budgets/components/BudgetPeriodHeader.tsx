@@ -11,6 +11,7 @@ import type { Budget } from '../../../domain/records';
 import type { BudgetCard } from '../../../engine/budgets/cards';
 import { useFormat } from '../../../i18n/format';
 import { useAppSelector } from '../../../state/hooks';
+import { describeDayRange } from '../../shared/describeDayRange';
 import { describeBudgetCard } from '../describeBudgetCard';
 import { BudgetFigures } from './BudgetFigures';
 
@@ -29,7 +30,7 @@ export function BudgetPeriodHeader({ budget, card, onViewDay }: BudgetPeriodHead
     <View className="gap-3">
       {account?.archived && <Notice tone="warning" message={t('budgets.detail.archivedAccount')} />}
       <PeriodStepper
-        title={t('budgets.dayRange', { ...card.period })}
+        title={describeDayRange(t, card.period)}
         subtitle={t(isCurrent ? 'budgets.detail.currentPeriod' : 'budgets.detail.earlierPeriod')}
         previous={{
           label: t('budgets.detail.previousPeriod'),

@@ -8,6 +8,7 @@ import { addDays, getDayParts, MIN_DAY } from '../../../domain/day';
 import { useFormat, type Format } from '../../../i18n/format';
 import { useAppSelector } from '../../../state/hooks';
 import { selectToday } from '../../../state/selectors/planSelectors';
+import { describeDayRange } from '../../shared/describeDayRange';
 import { CALENDAR_UNITS, getCalendarRange, type SpendingRange } from '../spendingRange';
 
 const RANGE_UNITS = [...CALENDAR_UNITS, 'custom'] as const;
@@ -28,7 +29,7 @@ function describeRange(t: TFunction, format: Format, { unit, first, last }: Spen
       return String(getDayParts(first).year);
     case 'week':
     case 'custom':
-      return t('budgets.dayRange', { first, last });
+      return describeDayRange(t, { first, last });
   }
 }
 
