@@ -5,6 +5,7 @@ export const csv = {
       'One CSV file holds everything, to keep as a backup or edit in a spreadsheet. Anyone who has the file can read it.',
     save: 'Save as a file',
     share: 'Share',
+    preparing: 'Preparing your export…',
     done: { saveFile: 'Export saved', shareFile: 'Export shared' },
     failed: 'Could not export. Try again, or choose another place.',
   },

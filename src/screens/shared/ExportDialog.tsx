@@ -19,6 +19,12 @@ export function ExportDialog({ onClose }: { onClose(outcome: ExportOutcome): voi
     onClose(outcome);
   }
 
+  function chooseMethod(method: ExportMethod) {
+    // A large plan takes seconds to encode on a phone.
+    showToast({ message: t('csv.export.preparing') });
+    setChosenMethod(method);
+  }
+
   // The share sheet and the document dialog are modals too, so this one closes first.
   useAfterDismissal(chosenMethod !== undefined, () => chosenMethod && void runExport(chosenMethod));
 
@@ -32,13 +38,13 @@ export function ExportDialog({ onClose }: { onClose(outcome: ExportOutcome): voi
         {
           label: t('csv.export.save'),
           icon: 'folder-open-outline',
-          onPress: () => setChosenMethod('saveFile'),
+          onPress: () => chooseMethod('saveFile'),
         },
         {
           label: t('csv.export.share'),
           icon: 'share-social-outline',
           variant: 'tonal',
-          onPress: () => setChosenMethod('shareFile'),
+          onPress: () => chooseMethod('shareFile'),
         },
       ]}
       onCancel={() => onClose('cancelled')}
