@@ -7,6 +7,7 @@ import { StackScreen } from '../../../components/layout/StackScreen';
 import { Card } from '../../../components/ui/Card';
 import { Text } from '../../../components/ui/Text';
 import { assessPurchase } from '../../../engine/answers/affordability';
+import type { Projection } from '../../../engine/projectPlan';
 import { useAppSelector } from '../../../state/hooks';
 import { selectViewedProjection } from '../../../state/selectors/forecastSelectors';
 import { selectHorizon } from '../../../state/selectors/viewSelectors';
@@ -25,7 +26,10 @@ import { usePurchaseForm } from './usePurchaseForm';
 
 export function CanIAffordScreen({ navigation }: ScreenProps<'CanIAfford'>) {
   const { t } = useTranslation();
-  const projection = useAppSelector(selectViewedProjection);
+  const viewedProjection = useAppSelector(selectViewedProjection);
+  // While the screen closes after a save, the viewed projection would count the purchase twice.
+  const [projectionBeforeSave, setProjectionBeforeSave] = useState<Projection>();
+  const projection = projectionBeforeSave ?? viewedProjection;
   const horizon = useAppSelector(selectHorizon);
   const saveAnswer = useSaveAnswer();
   const [choice, setChoice] = useState<StartChoice>('immediate');
@@ -45,7 +49,9 @@ export function CanIAffordScreen({ navigation }: ScreenProps<'CanIAfford'>) {
       if (!current || !navigation.isFocused()) return;
       const items = [getChosenOutcome(current, choice).item];
       const name = submitted.name ?? t(`answers.afford.defaultNames.${submitted.frequency}`);
-      if (saveAnswer(destination, { items, name })) navigation.goBack();
+      if (!saveAnswer(destination, { items, name })) return;
+      setProjectionBeforeSave(projection);
+      navigation.goBack();
     });
   }
 
