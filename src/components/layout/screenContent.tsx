@@ -15,9 +15,13 @@ function useContentStyle(gap: number) {
 }
 
 /** The scrolling body of a screen, with the page gutter and a 12-point gap between children. */
-export function ScreenScroll({ children }: { children: ReactNode }) {
+export function ScreenScroll({ ref, children }: { ref?: Ref<ScrollView>; children: ReactNode }) {
   return (
-    <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={useContentStyle(12)}>
+    <ScrollView
+      ref={ref}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={useContentStyle(12)}
+    >
       {children}
     </ScrollView>
   );

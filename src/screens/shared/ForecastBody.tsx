@@ -11,6 +11,7 @@ import { getViewRange } from '../../engine/viewSummary';
 import { useAppSelector } from '../../state/hooks';
 import { selectForecastView } from '../../state/selectors/forecastSelectors';
 import { selectActiveAccounts } from '../../state/selectors/planSelectors';
+import { useScenarioScrollReset } from './useScenarioScrollReset';
 import { ViewPickers } from './viewPickers';
 
 function NoAccountInView({ reason }: { reason: 'allArchived' | 'nothingIncluded' }) {
@@ -59,6 +60,7 @@ interface ForecastBodyProps {
 export function ForecastBody({ firstRun, children }: ForecastBodyProps) {
   const hasAccount = useAppSelector((state) => state.plan.accounts.length > 0);
   const hasActiveAccount = useAppSelector((state) => selectActiveAccounts(state).length > 0);
+  const scrollRef = useScenarioScrollReset();
   if (!hasActiveAccount) {
     return (
       <ScreenScroll>
@@ -71,7 +73,7 @@ export function ForecastBody({ firstRun, children }: ForecastBodyProps) {
       <View className="px-4 py-1">
         <ViewPickers />
       </View>
-      <ScreenScroll>
+      <ScreenScroll ref={scrollRef}>
         <ViewContent>{children}</ViewContent>
       </ScreenScroll>
     </>
