@@ -18,3 +18,9 @@ test('a day of the Calendar opens with its postings', async () => {
   await pressButton(/^Monday,? 1 February 2027/);
   expect(await screen.findByLabelText('Rent, −£200.00')).toBeOnTheScreen();
 });
+
+test('dismissing the checklist is stored', async () => {
+  const { store } = await renderApp({ plan });
+  await pressButton('Dismiss the checklist');
+  expect(store.data.preferences.isChecklistDismissed).toBe(true);
+});
