@@ -24,10 +24,10 @@ test('callouts under All accounts name the account that is short', async ({ app 
     app.getButton('Lowest balance, £845.60, on 30 Jan, Worst case: £609.00'),
   ).toBeVisible();
   await expect(app.getButton(/^First day below zero/)).toHaveAccessibleName(
-    'First day below zero, 21 Jan, Current account, Down to −£119.90, Worst case: −£316.50',
+    'First day below zero, 21 Jan, Current account, −£119.90 that day, Worst case: −£316.50',
   );
   await expect(app.getButton(/^First day past the limit/)).toHaveAccessibleName(
-    'First day past the limit, 30 Jan, Current account, Down to −£404.40, Worst case: 21 Jan',
+    'First day past the limit, 30 Jan, Current account, −£404.40 that day, Worst case: 21 Jan',
   );
 });
 

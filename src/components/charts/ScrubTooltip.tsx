@@ -65,7 +65,7 @@ export function ScrubTooltip({ series, texts, valueWidth, rowHeight }: ScrubTool
   const valueStyle: TextStyle = { ...textStyle, width: valueWidth, textAlign: 'right' };
   return (
     <View
-      className="rounded-control border border-border bg-card px-2.5 py-1.5"
+      className="rounded-control border border-outline bg-card px-2.5 py-1.5"
       style={SHADOWS.raised}
     >
       <SharedText texts={texts} index={0} style={textStyle} />

@@ -48,7 +48,7 @@ export const forecast = {
     target: 'Target of {{amount, money}}',
     today: 'Today',
     onDate: 'on {{date, day}}',
-    balance: 'Down to {{amount, money}}',
+    balance: '{{amount, money}} that day',
     none: 'None',
     within: 'in {{horizon}}',
     notYet: 'Not yet',

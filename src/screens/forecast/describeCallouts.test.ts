@@ -44,7 +44,7 @@ test('the worst case names its account where it is not the expected one', () => 
   expect(readLastTile({ accounts, items })).toEqual([
     '1 Feb',
     'Current account',
-    'Down to −£0.50',
+    '−£0.50 that day',
     'Worst case: Bills on 20 Jan',
   ]);
 });
