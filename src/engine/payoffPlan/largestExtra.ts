@@ -6,7 +6,12 @@ import { hasPayingAccount } from '../debtInsights/warnings';
 import type { Projection } from '../projectPlan';
 import { buildSchedule } from './buildSchedule';
 import { createPayoffScope } from './participants';
-import { createShortfallFinder, type Shortfall } from './shortfall';
+import {
+  createPayerProjector,
+  findFirstShortfall,
+  type PayerLine,
+  type Shortfall,
+} from './shortfall';
 import type { Strategy } from './strategies';
 
 export type LargestExtra =
@@ -16,6 +21,46 @@ export type LargestExtra =
   | { readonly status: 'short'; readonly shortfall: Shortfall }
   /** `limited`: one minor unit more goes short. `clearsAll`: more would not be spent. */
   | { readonly status: 'limited' | 'clearsAll'; readonly amount: Money };
+
+interface Trial {
+  readonly amount: number;
+  readonly lines: readonly PayerLine[];
+  readonly shortfall: Shortfall | undefined;
+}
+
+const MAX_INTERPOLATION_COUNT = 12;
+
+/** Guesses the extra at which the first day goes short, as if each balance were linear in it. */
+function interpolateLimit(accepted: Trial, rejected: Trial): number {
+  let fraction = 1;
+  rejected.lines.forEach(({ balances, threshold }, lineIndex) => {
+    const acceptedBalances = accepted.lines[lineIndex]!.balances;
+    for (let index = 0, { length } = balances; index < length; index++) {
+      if (balances[index]! >= threshold) continue;
+      const upper = acceptedBalances[index]!;
+      const dayFraction = (upper - threshold) / (upper - balances[index]!);
+      if (dayFraction < fraction) fraction = dayFraction;
+    }
+  });
+  return accepted.amount + Math.max(1, Math.floor((rejected.amount - accepted.amount) * fraction));
+}
+
+/** Each trial builds a whole plan, and interpolation needs about a third as many as bisection. */
+function searchLimit(runTrial: (amount: number) => Trial, lowest: Trial, highest: Trial): number {
+  let accepted = lowest;
+  let rejected = highest;
+  for (let count = 0; count < MAX_INTERPOLATION_COUNT; count++) {
+    if (rejected.amount - accepted.amount === 1) break;
+    const trial = runTrial(interpolateLimit(accepted, rejected));
+    if (trial.shortfall) rejected = trial;
+    else accepted = trial;
+  }
+  return findLargestInteger(
+    accepted.amount,
+    rejected.amount - 1,
+    (amount) => !runTrial(amount).shortfall,
+  );
+}
 
 /** Finds the largest monthly extra with which no paying account goes short within five years. */
 export function findLargestExtra(
@@ -30,13 +75,16 @@ export function findLargestExtra(
   // The plan's last month must be whole, since its payments share one budget.
   const last = addDays(projection.end, 31);
   const scope = createPayoffScope(projection, debts, { first: start, last });
-  const findShortfall = createShortfallFinder(projection, debts, start);
-  const testExtra = (amount: number) => findShortfall(buildSchedule(scope, strategy, amount).debts);
+  const projectPayers = createPayerProjector(projection, debts, start);
+  function runTrial(monthlyExtra: number): Trial {
+    const schedule = buildSchedule(scope, strategy, monthlyExtra);
+    const lines = projectPayers(schedule.debts);
+    return { amount: schedule.largestExtraUsed, lines, shortfall: findFirstShortfall(lines) };
+  }
 
-  const shortfall = testExtra(0);
-  if (shortfall) return { status: 'short', shortfall };
-  const maximum = buildSchedule(scope, strategy, MAX_MONEY).largestExtraUsed;
-  if (!testExtra(maximum)) return { status: 'clearsAll', amount: toMoney(maximum) };
-  const amount = findLargestInteger(0, maximum - 1, (candidate) => !testExtra(candidate));
-  return { status: 'limited', amount: toMoney(amount) };
+  const lowest = runTrial(0);
+  if (lowest.shortfall) return { status: 'short', shortfall: lowest.shortfall };
+  const highest = runTrial(MAX_MONEY);
+  if (!highest.shortfall) return { status: 'clearsAll', amount: toMoney(highest.amount) };
+  return { status: 'limited', amount: toMoney(searchLimit(runTrial, lowest, highest)) };
 }

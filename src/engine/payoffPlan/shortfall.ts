@@ -1,14 +1,22 @@
-import { addDays, type Day } from '../../domain/day';
+import { addDays, getLaterDay, type Day } from '../../domain/day';
 import type { Account, Debt } from '../../domain/records';
-import type { AccountFlows } from '../accounts/flows';
 import { prepareAccount } from '../accounts/projectAccount';
 import { runLine, type AddedPosting } from '../accounts/runLine';
 import { getSettledDates, type ForecastContext } from '../context';
 import type { DebtProjection } from '../debts/projectDebt';
 import { findIndexBelow } from '../lineSearch';
 import type { Projection } from '../projectPlan';
+import type { Line } from '../series';
 
-/** An expected line that closes below zero, or for a credit account, past its limit. */
+/** The expected balances of an account that pays a planned debt, from the start of the plan. */
+export interface PayerLine {
+  readonly account: Account;
+  readonly start: Day;
+  readonly balances: Line;
+  /** The account is short below this: zero, or for a credit account, its limit. */
+  readonly threshold: number;
+}
+
 export interface Shortfall {
   readonly account: Account;
   readonly date: Day;
@@ -24,30 +32,8 @@ function listPayments(context: ForecastContext, account: Account, { debt, rows }
     .map((row): AddedPosting => ({ date: row.date, amount: -row.payment }));
 }
 
-function findAccountShortfall(
-  flows: AccountFlows,
-  payments: readonly AddedPosting[],
-  firstDay: Day,
-): Shortfall | undefined {
-  const { account, start } = flows;
-  const { balances } = runLine(flows, 'expected', payments);
-  const threshold = account.type === 'credit' ? -(account.overdraftLimit ?? Infinity) : 0;
-  const firstIndex = findIndexBelow(balances, threshold, Math.max(0, firstDay - start));
-  if (firstIndex < 0) return undefined;
-  let recoveryIndex = balances.length;
-  while (balances[recoveryIndex - 1]! >= threshold) recoveryIndex--;
-  return {
-    account,
-    date: addDays(start, firstIndex),
-    recoveryDate: recoveryIndex < balances.length ? addDays(start, recoveryIndex) : undefined,
-  };
-}
-
-/**
- * Prepares the accounts that pay `debts`. The returned function takes new projections of those
- * debts, and finds the earliest shortfall from `firstDay` through the end of the forecast.
- */
-export function createShortfallFinder(
+/** Prepares the accounts that pay `debts`, to be run with new projections of those debts. */
+export function createPayerProjector(
   projection: Projection,
   debts: readonly Debt[],
   firstDay: Day,
@@ -58,13 +44,39 @@ export function createShortfallFinder(
     .filter(({ account }) => debts.some(({ accountId }) => accountId === account.id))
     .map(({ account }) => prepareAccount(projection, account, projection.end, otherDebts));
 
-  return (plannedDebts: readonly DebtProjection[]): Shortfall | undefined =>
-    accountFlows
-      .flatMap((flows) => {
-        const payments = plannedDebts.flatMap((debt) =>
-          listPayments(projection, flows.account, debt),
-        );
-        return findAccountShortfall(flows, payments, firstDay) ?? [];
-      })
-      .sort((first, second) => first.date - second.date)[0];
+  return (plannedDebts: readonly DebtProjection[]): PayerLine[] =>
+    accountFlows.map((flows) => {
+      const { account } = flows;
+      const start = getLaterDay(flows.start, firstDay);
+      const payments = plannedDebts.flatMap((debt) => listPayments(projection, account, debt));
+      return {
+        account,
+        start,
+        balances: runLine(flows, 'expected', payments).balances.subarray(start - flows.start),
+        threshold: account.type === 'credit' ? -(account.overdraftLimit ?? Infinity) : 0,
+      };
+    });
+}
+
+function findLineShortfall({
+  account,
+  start,
+  balances,
+  threshold,
+}: PayerLine): Shortfall | undefined {
+  const firstIndex = findIndexBelow(balances, threshold);
+  if (firstIndex < 0) return undefined;
+  let recoveryIndex = balances.length;
+  while (balances[recoveryIndex - 1]! >= threshold) recoveryIndex--;
+  return {
+    account,
+    date: addDays(start, firstIndex),
+    recoveryDate: recoveryIndex < balances.length ? addDays(start, recoveryIndex) : undefined,
+  };
+}
+
+export function findFirstShortfall(lines: readonly PayerLine[]): Shortfall | undefined {
+  return lines
+    .flatMap((line) => findLineShortfall(line) ?? [])
+    .sort((first, second) => first.date - second.date)[0];
 }
