@@ -4,7 +4,7 @@ export const payoffPlan = {
   invitation: 'See how to clear your debts sooner',
   emptyTitle: 'Nothing to plan',
   emptyMessage: 'No debt would be paid off sooner by paying extra.',
-  methods: { minimums: 'Minimums only', snowball: 'Snowball', avalanche: 'Avalanche' },
+  methods: { minimums: 'Minimums', snowball: 'Snowball', avalanche: 'Avalanche' },
   strategy: 'Method',
   strategyHints: {
     snowball: 'Smallest balance first. Each cleared debt’s payment rolls on to the next.',
@@ -14,6 +14,7 @@ export const payoffPlan = {
   extra: 'Extra each month',
   options: 'Debts and start date',
   optionsSummary: '{{selected, integer}} of {{total, integer}} included',
+  optionsSummaryFrom: '{{selected, integer}} of {{total, integer}} included, from {{date, day}}',
   debts: 'Debts to include',
   noDebts: 'Choose at least one debt',
   start: 'Start from',
@@ -38,7 +39,9 @@ export const payoffPlan = {
     use: 'Use {{amount, money}}',
     noRoomTitle: 'Your forecast has no room for an extra yet',
     noRoom: 'Any extra is expected to leave a paying account short within 5 years.',
-    short: '{{name}} is expected to go short on {{date, day}}, even with nothing extra.',
+    short:
+      'With this plan, {{name}} is expected to go short on {{date, day}}, even with nothing extra.',
+    outdated: 'Confirm the balance of {{name}} on Forecast to see how much extra you can afford.',
     startLater: 'Start from {{date, day}} instead',
     noAccount: 'No open account pays {{name}}, so Tideline cannot tell what you can afford.',
   },

@@ -11,6 +11,7 @@ import { createId } from '../../state/createId';
 import { useAppSelector } from '../../state/hooks';
 import { selectPlan, selectToday } from '../../state/selectors/planSelectors';
 import type { ScreenProps, StackRoutes } from '../routes';
+import { getScenarioName } from '../shared/scenarioName';
 import { useEditedRecord } from '../shared/useEditedRecord';
 import { usePlanEditor } from '../shared/usePlanEditor';
 import { DeleteEventDialog } from './eventEditor/DeleteEventDialog';
@@ -54,7 +55,7 @@ function DebtEventEditor(props: StackRoutes['DebtEventEditor'] & { debt: Debt })
       title={typeName}
       subtitle={t('debtEventEditor.subtitle', {
         debt: debt.name,
-        scenario: scenario?.name ?? t('common.baseline'),
+        scenario: getScenarioName(t, scenario),
       })}
       action={
         existing && {

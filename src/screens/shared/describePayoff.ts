@@ -31,10 +31,16 @@ export function describePayoff(t: TFunction, payoff: Payoff, longRunDate?: Day):
     return { value, sentence, details: [], tone: isOwedAtEnd ? 'warning' : 'positive' };
   }
 
-  const value = t(`debtSummaries.payoff.${payoff.status}`);
+  const isClear = payoff.status === 'nothingOwed';
+  const value = t(`debtSummaries.payoff.${isClear ? 'nothingOwed' : 'notPaidOff'}`);
+  if (isClear) return { value, sentence: value, details: [], tone: 'positive' };
   if (payoff.status !== 'notPaidOff') {
-    const tone = payoff.status === 'tooLarge' ? 'negative' : 'positive';
-    return { value, sentence: value, details: [], tone };
+    return {
+      value,
+      sentence: value,
+      details: [t('debtSummaries.payoff.tooLarge')],
+      tone: 'negative',
+    };
   }
   const details: string[] = [t('debtSummaries.payoff.endBalance', { amount: payoff.endBalance })];
   if (longRunDate !== undefined) {

@@ -8,13 +8,12 @@ import { Button } from '../../../components/ui/Button';
 import { Card } from '../../../components/ui/Card';
 import { getAmountOwed } from '../../../engine/debtInsights/balances';
 import { getFinalPayoffDate } from '../../../engine/debtInsights/longRun';
-import { useFormat } from '../../../i18n/format';
 import { getLongRunPayoff } from '../../../state/selectors/debtSelectors';
 import { describePayoff } from '../../shared/describePayoff';
+import { HeadlineBalance } from '../../shared/HeadlineBalance';
 import { ViewedScenarioPicker } from '../../shared/viewPickers';
 import { getChartRange } from '../chartRange';
 import type { DebtViewProps } from '../debtViewProps';
-import { HeadlineFigure } from '../HeadlineFigure';
 import { StatusLine } from '../StatusLine';
 import { DebtTiles } from './DebtTiles';
 
@@ -34,7 +33,6 @@ function useChartData({ projection, debtProjection }: DebtViewProps): ChartData 
 
 export function DebtOverview(view: DebtViewProps) {
   const { t } = useTranslation();
-  const { formatMoney } = useFormat();
   const navigation = useNavigation();
   const chartData = useChartData(view);
   const { projection, debtProjection } = view;
@@ -48,7 +46,7 @@ export function DebtOverview(view: DebtViewProps) {
       {projection.plan.scenarios.length > 0 && <ViewedScenarioPicker />}
       <Card>
         <View className="flex-row items-start">
-          <HeadlineFigure label={t(labelKey, { date: start })} value={formatMoney(amount)} />
+          <HeadlineBalance label={t(labelKey, { date: start })} balance={amount} />
           <Button
             variant="text"
             className="-mr-2 -mt-3"

@@ -15,6 +15,7 @@ import { useFormat } from '../../../i18n/format';
 import { useAppDispatch } from '../../../state/hooks';
 import { viewChanged } from '../../../state/slices/viewSlice';
 import { describePayoff } from '../../shared/describePayoff';
+import { getScenarioName } from '../../shared/scenarioName';
 import type { DebtViewProps } from '../debtViewProps';
 import { StatusLine } from '../StatusLine';
 import { getInterestLabel } from './getInterestLabel';
@@ -41,7 +42,7 @@ export function ScenarioOutcomeCard({
     return { outcome: projected, longRun: findLongRunPayoff(context, projected) };
   }, [plan, today, scenarioId, debt, end]);
 
-  const name = scenario?.name ?? t('common.baseline');
+  const name = getScenarioName(t, scenario);
   const badge = scenarioId === projection.scenarioId ? t('debts.scenarios.inView') : undefined;
   const status = describePayoff(t, outcome.payoff, longRun?.date);
   const figures = [

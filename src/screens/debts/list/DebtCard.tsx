@@ -48,7 +48,7 @@ export const DebtCard = memo(function DebtCard({ projection, debtProjection }: D
       <View className="flex-row items-center gap-3">
         <IconCircle {...style} />
         <View className="flex-1">
-          <Text weight="medium" numberOfLines={3}>
+          <Text weight="medium" numberOfLines={4}>
             {debt.name}
           </Text>
           <Text size={13} tone="secondary">

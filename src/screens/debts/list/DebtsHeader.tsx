@@ -9,8 +9,8 @@ import { listPayoffCandidates } from '../../../engine/payoffPlan/participants';
 import type { Projection } from '../../../engine/projectPlan';
 import { useFormat } from '../../../i18n/format';
 import { getDebtFreeDate } from '../../../state/selectors/debtSelectors';
+import { HeadlineBalance } from '../../shared/HeadlineBalance';
 import { ViewedScenarioPicker } from '../../shared/viewPickers';
-import { HeadlineFigure } from '../HeadlineFigure';
 import { useDebtFreeFormatter } from '../useDebtFreeFormatter';
 
 export function DebtsHeader({ projection }: { projection: Projection }) {
@@ -25,10 +25,7 @@ export function DebtsHeader({ projection }: { projection: Projection }) {
     <View className="mb-1 gap-3">
       <ViewedScenarioPicker />
       <Card>
-        <HeadlineFigure
-          label={t('debts.totalOwed')}
-          value={formatMoney(sumAmountsOwed(debts, today))}
-        />
+        <HeadlineBalance label={t('debts.totalOwed')} balance={sumAmountsOwed(debts, today)} />
         <View className="flex-row gap-3">
           <Figure
             label={t('debts.nextPayments')}

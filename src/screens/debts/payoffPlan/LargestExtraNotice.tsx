@@ -3,16 +3,33 @@ import { Button } from '../../../components/ui/Button';
 import { Notice } from '../../../components/ui/Notice';
 import type { Money } from '../../../domain/money';
 import type { LargestExtra } from '../../../engine/payoffPlan/largestExtra';
+import { useAppSelector } from '../../../state/hooks';
+import { selectOutdatedPayer } from '../../../state/selectors/debtSelectors';
 import type { PayoffForm } from './usePayoffForm';
 
 interface LargestExtraNoticeProps {
   form: PayoffForm;
   largest: LargestExtra;
   monthlyExtra: Money;
+  debtIds: readonly string[];
 }
 
-export function LargestExtraNotice({ form, largest, monthlyExtra }: LargestExtraNoticeProps) {
+export function LargestExtraNotice({
+  form,
+  largest,
+  monthlyExtra,
+  debtIds,
+}: LargestExtraNoticeProps) {
   const { t } = useTranslation();
+  const outdatedPayer = useAppSelector((state) => selectOutdatedPayer(state, debtIds));
+  if (outdatedPayer) {
+    return (
+      <Notice
+        tone="warning"
+        message={t('payoffPlan.largest.outdated', { name: outdatedPayer.name })}
+      />
+    );
+  }
   if (largest.status === 'noAccount') {
     return <Notice message={t('payoffPlan.largest.noAccount', { name: largest.debt.name })} />;
   }

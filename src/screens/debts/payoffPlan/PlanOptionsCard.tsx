@@ -4,7 +4,7 @@ import { FieldFrame } from '../../../components/forms/FieldFrame';
 import { FoldingCard } from '../../../components/forms/FoldingCard';
 import { useField, useInputValue } from '../../../components/forms/useField';
 import { CheckRow } from '../../../components/ui/CheckRow';
-import type { Day } from '../../../domain/day';
+import { addDays, type Day } from '../../../domain/day';
 import { getAmountOwed } from '../../../engine/debtInsights/balances';
 import type { DebtProjection } from '../../../engine/debts/projectDebt';
 import { useFormat } from '../../../i18n/format';
@@ -23,15 +23,18 @@ export function PlanOptionsCard({ form, candidates, today }: PlanOptionsCardProp
   const { formatMoney } = useFormat();
   const field = useField(form, 'debtIds');
   const debtIds = useInputValue(form, 'debtIds') ?? [];
+  const date = useInputValue(form, 'start');
+  const counts = { selected: debtIds.length, total: candidates.length };
+  const summary =
+    date !== undefined && date > addDays(today, 1)
+      ? t('payoffPlan.optionsSummaryFrom', { ...counts, date })
+      : t('payoffPlan.optionsSummary', counts);
   return (
     <FoldingCard
       form={form}
       fields={['debtIds', 'start']}
       title={t('payoffPlan.options')}
-      summary={t('payoffPlan.optionsSummary', {
-        selected: debtIds.length,
-        total: candidates.length,
-      })}
+      summary={summary}
     >
       <FieldFrame
         label={t('payoffPlan.debts')}
