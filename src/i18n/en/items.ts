@@ -146,6 +146,7 @@ export const items = {
     until: 'Until',
     untilHint: 'Both dates count. Leave this blank to carry on for good.',
     remove: 'Remove',
+    showEarlier: 'Show earlier changes',
     pause: {
       title: 'Pause',
       open: 'Paused from {{from, day}}',

@@ -34,3 +34,15 @@ export const selectChangeableItems = createSelector([selectProjection], (project
     (item) => isInScenario(item, projection.scenarioId) && getItemStatus(projection, item).next,
   ),
 );
+
+/** Lists the recurring incomes that the scenario has not already paused for good. */
+export const selectReplaceableIncomes = createSelector(
+  [selectProjection, selectChangeableItems],
+  ({ changesByItem }, items) =>
+    items.filter(
+      ({ id, kind, direction }) =>
+        kind === 'recurring' &&
+        direction === 'in' &&
+        !changesByItem.get(id)?.some(({ type, until }) => type === 'pause' && until === undefined),
+    ),
+);

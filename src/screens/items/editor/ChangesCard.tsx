@@ -4,7 +4,6 @@ import { View } from 'react-native';
 import { useField, useInputValue } from '../../../components/forms/useField';
 import { Button } from '../../../components/ui/Button';
 import { Card } from '../../../components/ui/Card';
-import { ListRow } from '../../../components/ui/ListRow';
 import { upsertChange } from '../../../domain/edits/saveItemChange';
 import { findById } from '../../../domain/plan';
 import { ITEM_CHANGE_TYPES, type ItemChange } from '../../../domain/records';
@@ -13,26 +12,10 @@ import { useAppSelector } from '../../../state/hooks';
 import { selectToday } from '../../../state/selectors/planSelectors';
 import { selectViewedScenario } from '../../../state/selectors/viewSelectors';
 import { useScenarioOptions } from '../../shared/useRecordOptions';
-import { useScenarioName } from '../../shared/useScenarioName';
+import { ChangeList } from '../changes/ChangeList';
 import { ChangeSheet, type InitialChange } from '../changes/ChangeSheet';
-import { CHANGE_STYLES, describeChange } from '../changes/describeChange';
+import { CHANGE_STYLES } from '../changes/describeChange';
 import type { ItemForm } from './useItemForm';
-
-function ChangeRow({ change, onPress }: { change: ItemChange; onPress(): void }) {
-  const { t } = useTranslation();
-  const name = useScenarioName(change.scenarioId);
-  const { icon, tone } = CHANGE_STYLES[change.type];
-  return (
-    <ListRow
-      isFlat
-      icon={icon}
-      tone={name === undefined ? tone : 'scenario'}
-      title={describeChange(t, change)}
-      subtitle={name && t('items.scope.onlyIn', { name })}
-      onPress={onPress}
-    />
-  );
-}
 
 /** Edits the item's changes inside the form, so they are saved or discarded with it. */
 export function ChangesCard({ form }: { form: ItemForm }) {
@@ -70,12 +53,7 @@ export function ChangesCard({ form }: { form: ItemForm }) {
   const canChooseScenario = itemScenarioId === undefined && scenarioOptions.length > 1;
   return (
     <Card title={t('items.changes.title')}>
-      {changes
-        .slice()
-        .sort((a, b) => a.from - b.from)
-        .map((change) => (
-          <ChangeRow key={change.id} change={change} onPress={() => setEditedChange(change)} />
-        ))}
+      <ChangeList changes={changes} onEdit={setEditedChange} />
       <View className="flex-row flex-wrap gap-2">
         {ITEM_CHANGE_TYPES.map((type) => (
           <Button

@@ -7,7 +7,10 @@ import { Card } from '../../../components/ui/Card';
 import { QuickAction } from '../../../components/ui/QuickAction';
 import { ITEM_CHANGE_TYPES, type Item, type ItemChange } from '../../../domain/records';
 import { useAppSelector } from '../../../state/hooks';
-import { selectChangeableItems } from '../../../state/selectors/scenarioSelectors';
+import {
+  selectChangeableItems,
+  selectReplaceableIncomes,
+} from '../../../state/selectors/scenarioSelectors';
 import { CHANGE_STYLES } from '../../items/changes/describeChange';
 import { DebtChoiceSheet } from './DebtChoiceSheet';
 import { ReplaceIncomeSheet } from './ReplaceIncomeSheet';
@@ -23,7 +26,7 @@ export function AddOverrideCard({ scenarioId, onAddChange }: AddOverrideCardProp
   const [openSheet, setOpenSheet] = useState<'income' | 'debt'>();
   const hasDebts = useAppSelector((state) => state.plan.debts.length > 0);
   const items = useAppSelector((state) => selectChangeableItems(state, scenarioId));
-  const incomes = items.filter(({ kind, direction }) => kind === 'recurring' && direction === 'in');
+  const incomes = useAppSelector((state) => selectReplaceableIncomes(state, scenarioId));
   const sheetProps = { scenarioId, onClose: () => setOpenSheet(undefined) };
 
   function addItem(kind: Item['kind']) {
