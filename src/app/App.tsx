@@ -1,7 +1,6 @@
 import { useEffect, useState } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
-import { Provider as ReduxProvider } from 'react-redux';
 import { ToastHost } from '../components/overlays/ToastHost';
 import { ServicesContext, type Services } from '../services/services';
 import { loadData } from '../state/persistence/loadData';
@@ -9,6 +8,7 @@ import { createAppStore } from '../state/store';
 import { LockGate } from './LockGate';
 import { AppearanceProvider } from './providers/AppearanceProvider';
 import { LocaleProvider } from './providers/LocaleProvider';
+import { StateProvider } from './providers/StateProvider';
 import { SaveFailureFrame } from './SaveFailureFrame';
 import { StorageGate } from './StorageGate';
 import { useTodayUpdates } from './useTodayUpdates';
@@ -20,7 +20,7 @@ export function App({ services }: { services: Services }) {
 
   return (
     <ServicesContext value={services}>
-      <ReduxProvider store={store}>
+      <StateProvider store={store}>
         <GestureHandlerRootView>
           <SafeAreaProvider initialMetrics={initialWindowMetrics}>
             <LocaleProvider>
@@ -35,7 +35,7 @@ export function App({ services }: { services: Services }) {
             </LocaleProvider>
           </SafeAreaProvider>
         </GestureHandlerRootView>
-      </ReduxProvider>
+      </StateProvider>
     </ServicesContext>
   );
 }

@@ -1,7 +1,16 @@
-import { useDispatch, useSelector, useStore } from 'react-redux';
+import { createContext } from 'react';
+import {
+  createSelectorHook,
+  useDispatch,
+  useStore,
+  type ReactReduxContextValue,
+} from 'react-redux';
 import type { RootState } from './rootReducer';
 import type { AppStore } from './store';
 
+/** The state that components render. It is paused for a hidden screen; the store itself never is. */
+export const RenderedStateContext = createContext<ReactReduxContextValue | null>(null);
+
 export const useAppDispatch = useDispatch.withTypes<AppStore['dispatch']>();
-export const useAppSelector = useSelector.withTypes<RootState>();
+export const useAppSelector = createSelectorHook(RenderedStateContext).withTypes<RootState>();
 export const useAppStore = useStore.withTypes<AppStore>();

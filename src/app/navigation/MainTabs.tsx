@@ -8,6 +8,7 @@ import { ForecastScreen } from '../../screens/forecast/ForecastScreen';
 import { ItemsScreen } from '../../screens/items/ItemsScreen';
 import type { TabRoutes } from '../../screens/routes';
 import { ADD_BUTTON_SIZE, AddButton } from './AddButton';
+import { renderScreenLayout } from './ScreenStateProvider';
 import { TAB_BAR_HEIGHT, TabBar } from './TabBar';
 
 const ADD_BUTTON_GAP = 12;
@@ -22,7 +23,11 @@ export function MainTabs() {
   const addButtonBottom = useSafeAreaInsets().bottom + TAB_BAR_HEIGHT + ADD_BUTTON_GAP;
   return (
     <BottomClearanceContext value={addButtonBottom + ADD_BUTTON_SIZE}>
-      <Tab.Navigator tabBar={renderTabBar} screenOptions={{ headerShown: false }}>
+      <Tab.Navigator
+        screenLayout={renderScreenLayout}
+        tabBar={renderTabBar}
+        screenOptions={{ headerShown: false }}
+      >
         <Tab.Screen name="Forecast" component={ForecastScreen} />
         <Tab.Screen name="Calendar" component={CalendarScreen} />
         <Tab.Screen name="Items" component={ItemsScreen} />

@@ -21,6 +21,7 @@ import { SpendingScreen } from '../../screens/spending/SpendingScreen';
 import { ScenarioEditorScreen } from '../../screens/scenarios/ScenarioEditorScreen';
 import { ScenariosScreen } from '../../screens/scenarios/ScenariosScreen';
 import { MainTabs } from './MainTabs';
+import { renderScreenLayout } from './ScreenStateProvider';
 import { useNavigationTheme } from './useNavigationTheme';
 
 const Stack = createNativeStackNavigator<StackRoutes>();
@@ -34,7 +35,7 @@ export function RootNavigator({ startsOnImport }: { startsOnImport: boolean }) {
       theme={useNavigationTheme()}
       documentTitle={{ enabled: false }}
     >
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Navigator screenLayout={renderScreenLayout} screenOptions={{ headerShown: false }}>
         <Stack.Screen name="Tabs" component={MainTabs} />
         <Stack.Screen name="CanIAfford" component={CanIAffordScreen} />
         <Stack.Screen name="AppLock" component={AppLockScreen} />
