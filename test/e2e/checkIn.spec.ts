@@ -98,6 +98,22 @@ test('the callouts are marked out of date until the balance is confirmed', async
   await expect(app.getText(/^Out of date/)).toHaveCount(0);
 });
 
+test('Safe to spend gives no figure until the balance is confirmed', async ({ app }) => {
+  await app.launch({ plan: RENT_PLAN, today: '2027-02-02' });
+  await app.pressButton(/^Safe to spend.*Not known/);
+  await app.fillFields({ 'Balance now': '3000' });
+  await app.pressButton('Confirm');
+  await expect(app.getButton(/^Safe to spend/)).toContainText('£150.00');
+});
+
+test('"Can I afford it?" asks for the balance before it answers', async ({ app }) => {
+  await app.launch({ plan: RENT_PLAN, today: '2027-02-02' });
+  await app.pressButton(/afford it\?$/i);
+  await app.fillFields({ Amount: '100' });
+  await app.pressButton('Yes, confirm');
+  await expect(app.getText(/^No\b/).first()).toBeVisible();
+});
+
 test('a typed balance shows its difference from the expected one', async ({ app }) => {
   await app.launch({ plan: RENT_PLAN, today: '2027-02-02' });
   await app.pressButton('No, update');

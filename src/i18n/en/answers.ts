@@ -1,7 +1,5 @@
 export const answers = {
   estimate: 'An estimate from your own figures, not advice.',
-  staleBalance:
-    'The balance of {{name}} dates from {{date, day}}. Bills and pay since then don’t count until you update it.',
   amountOnDate: '{{balance, money}} on {{date, day}}',
   save: {
     toPlan: 'Add to my plan',
@@ -17,7 +15,8 @@ export const answers = {
     covered: 'Current and cash accounts',
     until: 'With bills paid to {{date, day}}',
     from: 'From {{date, day}}',
-    staleCaption: 'Uses a balance from {{date, day}}',
+    unknown: 'Not known',
+    confirmFirst: 'Confirm your balance to see it',
     heldBack: 'After {{amount, money}} to cover {{name}}',
     heldBackForSeveral: 'After {{amount, money}} to cover {{total, integer}} accounts',
     short: '{{amount, money}} short in {{name}}',

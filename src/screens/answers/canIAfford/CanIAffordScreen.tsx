@@ -1,6 +1,7 @@
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextField } from '../../../components/forms/TextField';
+import { useInputValue } from '../../../components/forms/useField';
 import { useLiveResult } from '../../../components/forms/useLiveResult';
 import { ScreenScroll } from '../../../components/layout/screenContent';
 import { StackScreen } from '../../../components/layout/StackScreen';
@@ -11,11 +12,13 @@ import type { Projection } from '../../../engine/projectPlan';
 import { useAppSelector } from '../../../state/hooks';
 import { selectViewedProjection } from '../../../state/selectors/forecastSelectors';
 import { selectHorizon } from '../../../state/selectors/viewSelectors';
+import { CheckInNotices } from '../../checkIn/CheckInNotices';
 import type { ScreenProps } from '../../routes';
 import { AnswerHeadline } from '../components/AnswerHeadline';
 import { EstimateNote } from '../components/EstimateNote';
 import { SaveAnswerButtons } from '../components/SaveAnswerButtons';
 import { useAnswerSubtitle } from '../useAnswerSubtitle';
+import { useOutdatedAccount } from '../useOutdatedAccount';
 import { useSaveAnswer, type SaveDestination } from '../useSaveAnswer';
 import { describeVerdict } from './describeVerdict';
 import { MissingAnswer } from './MissingAnswer';
@@ -35,9 +38,10 @@ export function CanIAffordScreen({ navigation }: ScreenProps<'CanIAfford'>) {
   const [choice, setChoice] = useState<StartChoice>('immediate');
   const form = usePurchaseForm();
   const purchase = useLiveResult(form, ['name']);
+  const isOutdated = useOutdatedAccount([useInputValue(form, 'accountId')]) !== undefined;
   const answer = useMemo(
-    () => purchase && assessPurchase(projection, purchase, horizon),
-    [projection, purchase, horizon],
+    () => (purchase && !isOutdated ? assessPurchase(projection, purchase, horizon) : undefined),
+    [projection, purchase, horizon, isOutdated],
   );
   const outcome = answer && getChosenOutcome(answer, choice);
   const frequency = purchase?.frequency ?? 'once';
@@ -59,7 +63,9 @@ export function CanIAffordScreen({ navigation }: ScreenProps<'CanIAfford'>) {
     <StackScreen title={t('answers.afford.title')} subtitle={useAnswerSubtitle()}>
       <ScreenScroll>
         <PurchaseFields form={form} />
-        {answer && outcome ? (
+        {isOutdated && <CheckInNotices />}
+        {!isOutdated && !answer && <MissingAnswer form={form} purchase={purchase} />}
+        {answer && outcome && (
           <>
             <AnswerHeadline {...describeVerdict(t, answer)} />
             <OutcomeCard answer={answer} outcome={outcome} />
@@ -84,10 +90,8 @@ export function CanIAffordScreen({ navigation }: ScreenProps<'CanIAfford'>) {
               })}
             </Text>
             <SaveAnswerButtons onSave={savePurchase} />
-            <EstimateNote accountIds={[answer.account.id]} />
+            <EstimateNote />
           </>
-        ) : (
-          <MissingAnswer form={form} purchase={purchase} />
         )}
       </ScreenScroll>
     </StackScreen>

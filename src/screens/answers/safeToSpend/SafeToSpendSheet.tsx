@@ -73,7 +73,7 @@ export function SafeToSpendSheet({ answer, onClose }: { answer: SafeToSpend; onC
       />
       <ShortAccountsNotice answer={answer} />
       <SafeToSpendDetails accounts={accounts} />
-      <EstimateNote accountIds={accounts.map(({ account }) => account.id)} />
+      <EstimateNote />
     </Sheet>
   );
 }

@@ -5,7 +5,8 @@ import type { SafeToSpend } from '../../../engine/answers/safeToSpend';
 import { useFormat } from '../../../i18n/format';
 import { useAppSelector } from '../../../state/hooks';
 import { selectToday } from '../../../state/selectors/planSelectors';
-import { useStaleAccount } from '../useStaleAccount';
+import { CheckInSheet } from '../../checkIn/CheckInSheet';
+import { useOutdatedAccount } from '../useOutdatedAccount';
 import { describeSafeToSpend } from './describeSafeToSpend';
 import { SafeToSpendSheet } from './SafeToSpendSheet';
 
@@ -14,19 +15,22 @@ export function SafeToSpendTile({ answer }: { answer: SafeToSpend }) {
   const { formatMoney } = useFormat();
   const [isOpen, setIsOpen] = useState(false);
   const { title, tone, captions } = describeSafeToSpend(t, answer, useAppSelector(selectToday));
-  const stale = useStaleAccount(answer.accounts.map(({ account }) => account.id));
-  const staleCaptions = stale ? [t('answers.safe.staleCaption', { date: stale.balanceDate })] : [];
+  const outdatedAccount = useOutdatedAccount(answer.accounts.map(({ account }) => account.id));
+  const figure = outdatedAccount
+    ? {
+        tone: 'warning' as const,
+        value: t('answers.safe.unknown'),
+        captions: [t('answers.safe.confirmFirst')],
+      }
+    : { tone, value: formatMoney(answer.amount), captions };
+  const closeSheet = () => setIsOpen(false);
   return (
     <>
-      <FigureTile
-        icon="wallet-outline"
-        tone={stale ? 'warning' : tone}
-        label={title}
-        value={formatMoney(answer.amount)}
-        captions={[...captions, ...staleCaptions]}
-        onPress={() => setIsOpen(true)}
-      />
-      {isOpen && <SafeToSpendSheet answer={answer} onClose={() => setIsOpen(false)} />}
+      <FigureTile icon="wallet-outline" label={title} {...figure} onPress={() => setIsOpen(true)} />
+      {isOpen && outdatedAccount && (
+        <CheckInSheet accountId={outdatedAccount.id} onClose={closeSheet} />
+      )}
+      {isOpen && !outdatedAccount && <SafeToSpendSheet answer={answer} onClose={closeSheet} />}
     </>
   );
 }

@@ -44,7 +44,7 @@ export function ReductionSheet({ fix, onClose }: ReductionSheetProps) {
       />
       <ShortfallFigures fix={fix} />
       <Notice message={t('answers.shortfall.noSource')} />
-      <EstimateNote accountIds={[account.id]} />
+      <EstimateNote />
     </Sheet>
   );
 }

@@ -70,7 +70,7 @@ export function TransferSheet({ fix, onClose }: TransferSheetProps) {
         onChange={setSourceId}
       />
       <Notice message={t('answers.shortfall.reminder')} />
-      <EstimateNote accountIds={[account.id, source.account.id]} />
+      <EstimateNote />
     </Sheet>
   );
 }

@@ -68,7 +68,7 @@ export function TargetSheet({ account, target, onClose }: TargetSheetProps) {
         <Notice message={t('answers.target.incomplete')} />
       )}
       <GoalFields form={form} />
-      <EstimateNote accountIds={[account.id, goal?.sourceId]} />
+      <EstimateNote />
     </Sheet>
   );
 }
