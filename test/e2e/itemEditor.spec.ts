@@ -36,6 +36,17 @@ test.describe('a new item', () => {
     await expect(app.getRow(DATE_TILE)).toContainText(['£100.00', '£110.00', '£121.00']);
   });
 
+  test('can be given a new category', async ({ app }) => {
+    await startItem(app, 'Expense', { Name: 'Vet', Amount: '80', moreOptions: {} });
+    await app.pressButton(/^Category, /);
+    await app.pressButton('New category');
+    await app.getField(/category/i).fill('Pets');
+    await saveEditor(app);
+    await app.pressButton(/^Vet/);
+    await app.pressButton(/^More options/);
+    await expect(app.getButton('Category, Pets')).toBeVisible();
+  });
+
   test('is refused while low is above the amount', async ({ app }) => {
     await startItem(app, 'Expense', { Name: 'Gas', Amount: '80', moreOptions: { Low: '90' } });
     await app.pressButton('Save');
@@ -146,6 +157,16 @@ test.describe('a bill with past payments', () => {
     await saveEditor(app);
     await expectBalances(app, '2027-03-01', '600.00');
   });
+});
+
+test('the earliest of many changes is listed on request', async ({ app }) => {
+  const itemChanges = Array.from({ length: 9 }, (_, index) =>
+    buildItemChange({ id: `change-${index}`, from: `2027-0${index + 1}-01` }),
+  );
+  await launchOnItems(app, buildPlan({ items: [buildItem()], itemChanges }));
+  await app.pressButton(/^Rent/);
+  await app.pressButton('Show earlier changes');
+  await expect(app.getRow('Paused from 1 Jan')).toBeVisible();
 });
 
 test.describe('with a scenario in view', () => {

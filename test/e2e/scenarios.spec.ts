@@ -154,3 +154,11 @@ test('"Make this my plan" names another scenario that changes the same item', as
   await app.pressButton('Make this my plan');
   await expect(app.getText(/^“Moving home” changes some of the same items/)).toBeVisible();
 });
+
+test('an income that the scenario has stopped is not offered for replacement', async ({ app }) => {
+  await openScenario(app, {
+    itemChanges: [buildItemChange({ itemId: 'pay', scenarioId: 'scenario' })],
+  });
+  await app.pressButton('Replace an income');
+  await expect(app.getText(/^There is no regular income to replace/)).toBeVisible();
+});

@@ -8,6 +8,8 @@ import { Text, type TextTone } from './Text';
 
 export interface ListRowProps extends Omit<IconCircleProps, 'size'> {
   title: string;
+  /** Never truncates `title`, for a sentence that ends in a date or an amount. */
+  isSentence?: boolean;
   subtitle?: string;
   value?: string;
   valueTone?: TextTone;
@@ -29,7 +31,7 @@ export function ListRow(props: ListRowProps) {
     >
       <IconCircle icon={props.icon} tone={props.tone} color={props.color} />
       <View className="flex-1">
-        <Text weight="medium" numberOfLines={3}>
+        <Text weight="medium" numberOfLines={props.isSentence ? undefined : 3}>
           {title}
         </Text>
         {subtitle !== undefined && (

@@ -37,12 +37,13 @@ function buildNewIncome({ oldIncome, from, firstPayday, ...fields }: IncomeRepla
 }
 
 /** Returns the paydays on either side of the change, which show any gap between the two incomes. */
-export function getAdjacentPaydays(replacement: IncomeReplacement) {
+export function getAdjacentPaydays(replacement: Omit<IncomeReplacement, 'expected'>) {
   const { oldIncome, from } = replacement;
   const end = getEarlierDay(oldIncome.end ?? MAX_DAY, addDays(from, -1));
+  const newIncome = buildNewIncome({ ...replacement, expected: oldIncome.expected });
   return {
     lastOld: findLatestOccurrence({ ...oldIncome, end }, MAX_DAY)?.date,
-    firstNew: listNextOccurrences(buildNewIncome(replacement), [], MIN_DAY, 1)[0]?.date,
+    firstNew: listNextOccurrences(newIncome, [], MIN_DAY, 1)[0]?.date,
   };
 }
 

@@ -65,7 +65,7 @@ export const items = {
   status: {
     today: 'Due today',
     due: 'Next {{date, day}}',
-    resumes: 'Paused, back {{date, day}}',
+    resumes: 'Paused,\nback {{date, day}}',
     paused: 'Paused',
     settled: 'Already paid',
     ended: 'Ended',

@@ -7,9 +7,9 @@ import { Icon } from '../../components/ui/Icon';
 import { IconButton } from '../../components/ui/IconButton';
 import { SegmentedControl } from '../../components/ui/SegmentedControl';
 import { ITEM_KINDS, type Item } from '../../domain/records';
+import { listEntries } from '../../engine/items/itemEntries';
 import { useAppSelector } from '../../state/hooks';
-import { selectItemEntries } from '../../state/selectors/itemSelectors';
-import { selectPlan } from '../../state/selectors/planSelectors';
+import { selectViewedProjection } from '../../state/selectors/forecastSelectors';
 import { TabScreen } from '../shared/TabScreen';
 import { ViewedScenarioPicker } from '../shared/viewPickers';
 import { AccountHeading } from './components/AccountHeading';
@@ -27,8 +27,10 @@ function renderRow({ item: row }: ListRenderItemInfo<ItemsRow>) {
 
 export function ItemsScreen() {
   const { t } = useTranslation();
-  const plan = useAppSelector(selectPlan);
-  const entries = useAppSelector(selectItemEntries);
+  // The tab stays mounted behind other screens, whose edits must not wait for its list.
+  const projection = useDeferredValue(useAppSelector(selectViewedProjection));
+  const { plan } = projection;
+  const entries = useMemo(() => listEntries(projection), [projection]);
   const [kind, setKind] = useState<Item['kind']>('recurring');
   // Undefined while the search box is closed.
   const [searchText, setSearchText] = useState<string>();
@@ -79,7 +81,9 @@ export function ItemsScreen() {
         ListHeaderComponent={
           <View className="gap-3">
             {plan.scenarios.length > 0 && <ViewedScenarioPicker />}
-            {kind === 'recurring' && !isSearching && rows.length > 0 && <MonthlyTotals />}
+            {kind === 'recurring' && !isSearching && rows.length > 0 && (
+              <MonthlyTotals projection={projection} />
+            )}
           </View>
         }
         ListEmptyComponent={<ItemsEmptyState kind={kind} hasQuery={query !== ''} />}

@@ -49,10 +49,10 @@ export const ItemRow = memo(function ItemRow(props: ItemRowProps) {
   const showsCategory = item.categoryId !== undefined && flow !== 'transfer';
   const tone = isDue ? ITEM_FLOW_STYLES[flow].tone : 'neutral';
   const details = [
+    scenarioName && t('items.scope.onlyIn', { name: scenarioName }),
     destination && t('items.list.toAccount', { name: destination }),
     item.scheduleUnit && describeSchedule(t, format, item),
     low !== high && t('items.list.range', { low, high }),
-    scenarioName && t('items.scope.onlyIn', { name: scenarioName }),
   ].filter(Boolean);
 
   return (

@@ -1,17 +1,18 @@
+import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { TileGrid } from '../../../components/layout/TileGrid';
 import { FigureTile } from '../../../components/ui/FigureTile';
 import { Text } from '../../../components/ui/Text';
+import { getMonthlyTotals } from '../../../engine/items/monthlyTotals';
+import type { Projection } from '../../../engine/projectPlan';
 import { useFormat } from '../../../i18n/format';
-import { useAppSelector } from '../../../state/hooks';
-import { selectMonthlyTotals } from '../../../state/selectors/itemSelectors';
 import { ITEM_FLOW_STYLES } from '../../shared/itemFlow';
 
-export function MonthlyTotals() {
+export function MonthlyTotals({ projection }: { projection: Projection }) {
   const { t } = useTranslation();
   const { formatMoney } = useFormat();
-  const totals = useAppSelector(selectMonthlyTotals);
+  const totals = useMemo(() => getMonthlyTotals(projection), [projection]);
   return (
     <View className="gap-1.5">
       <TileGrid>

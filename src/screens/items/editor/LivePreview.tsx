@@ -1,13 +1,12 @@
 import { useMemo } from 'react';
 import { useLiveResult } from '../../../components/forms/useLiveResult';
 import { createContext } from '../../../engine/context';
-import { listSettleableAccounts, saveItemDraft } from '../../../engine/items/itemDraft';
+import { saveItemDraft } from '../../../engine/items/itemDraft';
 import { previewItem } from '../../../engine/items/previewItem';
 import { createId } from '../../../state/createId';
 import { useAppSelector } from '../../../state/hooks';
 import { selectPlan, selectToday } from '../../../state/selectors/planSelectors';
 import { selectHorizon, selectViewedScenario } from '../../../state/selectors/viewSelectors';
-import { AlreadyInBalanceCard } from './AlreadyInBalanceCard';
 import { PreviewCard } from './PreviewCard';
 import type { ItemForm } from './useItemForm';
 
@@ -27,11 +26,5 @@ export function LivePreview({ form }: { form: ItemForm }) {
   }, [draft, plan, today, scenarioId, horizon]);
 
   if (!draft || !preview) return null;
-  const accounts = listSettleableAccounts(plan, draft.item);
-  return (
-    <>
-      {accounts.length > 0 && <AlreadyInBalanceCard form={form} accounts={accounts} />}
-      <PreviewCard item={draft.item} preview={preview} scenarioId={scenarioId} />
-    </>
-  );
+  return <PreviewCard item={draft.item} preview={preview} scenarioId={scenarioId} />;
 }

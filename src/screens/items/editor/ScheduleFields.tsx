@@ -8,6 +8,7 @@ import { getDayOfMonth } from '../../../domain/day';
 import { SCHEDULE_UNITS } from '../../../domain/records';
 import { useFormat } from '../../../i18n/format';
 import { describeNth } from '../describeSchedule';
+import { AlreadyInBalanceField } from './AlreadyInBalanceField';
 import { listAskedFields, REPEATS } from './scheduleInput';
 import type { ItemForm } from './useItemForm';
 
@@ -100,6 +101,7 @@ export function ScheduleFields({ form }: { form: ItemForm }) {
         name="start"
         label={t(repeat === 'once' ? 'common.date' : 'items.editor.start')}
       />
+      <AlreadyInBalanceField form={form} />
       <PickerField
         form={form}
         name="repeat"

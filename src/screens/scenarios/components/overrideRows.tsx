@@ -32,6 +32,7 @@ export function AddedItemRow({ item }: { item: Item }) {
 
   return (
     <ListRow
+      isSentence
       {...(isExpired ? EXPIRED_STYLE : ITEM_FLOW_STYLES[flow])}
       title={t(`scenarios.overrides.item.${flow}`, { name, amount: expected })}
       subtitle={describeDates()}
@@ -46,6 +47,7 @@ export function ItemChangeRow({ change, onPress }: { change: ItemChange; onPress
   const { key, values } = getChangeMessage(change);
   return (
     <ListRow
+      isSentence
       {...CHANGE_STYLES[change.type]}
       title={t(`scenarios.overrides.${key}`, { ...values, name })}
       onPress={onPress}
@@ -61,6 +63,7 @@ export function DebtEventRow({ event }: { event: DebtEvent }) {
   if (!debt) return null;
   return (
     <ListRow
+      isSentence
       {...DEBT_EVENT_STYLES[event.type]}
       title={describeDebtEvent(t, event, debt)}
       onPress={() => navigation.navigate('DebtEventEditor', { debtId, eventId, scenarioId })}
