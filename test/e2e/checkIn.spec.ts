@@ -49,7 +49,7 @@ test('six weeks on a moving clock count everything once', async ({ app, page }) 
     await app.resumeOn('2027-02-02');
     await app.openTab('Forecast');
     await expect(app.getText('Your balance is from 31 Jan')).toBeVisible();
-    await expect(app.getText('Since then: Rent −£950.00. Is it £450.00 now?')).toBeVisible();
+    await expect(app.getText('Since then: Rent −\u2060£950.00. Is it £450.00 now?')).toBeVisible();
     await app.pressButton('Yes, confirm');
     await expectBalanceToday(app, '£450.00');
   });
@@ -77,7 +77,9 @@ test('six weeks on a moving clock count everything once', async ({ app, page }) 
     await app.resumeOn('2027-02-25');
     await expectBalanceToday(app, '£350.00');
     await page.clock.fastForward('15:00:00');
-    await expect(app.getText('Since then: Salary +£2,000.00. Is it £2,350.00 now?')).toBeVisible();
+    await expect(
+      app.getText('Since then: Salary +\u2060£2,000.00. Is it £2,350.00 now?'),
+    ).toBeVisible();
     await app.pressButton('Yes, confirm');
     await expectUnchangedForecast();
   });

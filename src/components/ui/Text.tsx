@@ -40,19 +40,28 @@ export interface TextProps extends NativeTextProps {
   tone?: TextTone;
 }
 
+/** Unicode allows a line break between a sign and a currency symbol; a word joiner forbids it. */
+function joinSignsToAmounts(text: string): string {
+  return text.replace(/[+\u2212](?=[^\s\d])/g, '$&\u2060');
+}
+
 export function Text({
   size = 16,
   weight = 'regular',
   tone = 'primary',
   className = '',
+  children,
   ...props
 }: TextProps) {
+  const canWrap = typeof children === 'string' && props.numberOfLines !== 1;
   return (
     <NativeText
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       className={`${SIZE_CLASSES[size]} ${WEIGHT_CLASSES[weight]} ${TONE_CLASSES[tone]} ${className}`}
       {...props}
       style={props.adjustsFontSizeToFit ? [props.style, NATURAL_LINE_HEIGHT] : props.style}
-    />
+    >
+      {canWrap ? joinSignsToAmounts(children) : children}
+    </NativeText>
   );
 }
