@@ -28,7 +28,7 @@ interface Trial {
   readonly shortfall: Shortfall | undefined;
 }
 
-const MAX_INTERPOLATION_COUNT = 12;
+const MAX_INTERPOLATION_COUNT = 20;
 
 /** Guesses the extra at which the first day goes short, as if each balance were linear in it. */
 function interpolateLimit(accepted: Trial, rejected: Trial): number {
@@ -45,7 +45,7 @@ function interpolateLimit(accepted: Trial, rejected: Trial): number {
   return accepted.amount + Math.max(1, Math.floor((rejected.amount - accepted.amount) * fraction));
 }
 
-/** Each trial builds a whole plan, and interpolation needs about a third as many as bisection. */
+/** Each trial builds a whole plan, and interpolation needs far fewer of them than bisection. */
 function searchLimit(runTrial: (amount: number) => Trial, lowest: Trial, highest: Trial): number {
   let accepted = lowest;
   let rejected = highest;

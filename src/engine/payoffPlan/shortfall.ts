@@ -2,6 +2,7 @@ import { addDays, getLaterDay, type Day } from '../../domain/day';
 import type { Account, Debt } from '../../domain/records';
 import { prepareAccount } from '../accounts/projectAccount';
 import { runLine, type AddedPosting } from '../accounts/runLine';
+import { getFloor, hasFloor } from '../answers/scope';
 import { getSettledDates, type ForecastContext } from '../context';
 import type { DebtProjection } from '../debts/projectDebt';
 import { findIndexBelow } from '../lineSearch';
@@ -53,7 +54,7 @@ export function createPayerProjector(
         account,
         start,
         balances: runLine(flows, 'expected', payments).balances.subarray(start - flows.start),
-        threshold: account.type === 'credit' ? -(account.overdraftLimit ?? Infinity) : 0,
+        threshold: hasFloor(account) ? getFloor(account) : -Infinity,
       };
     });
 }
