@@ -16,7 +16,7 @@ test("the demo household's largest extra is saved as a scenario that reproduces 
   await expect(app.getRow(/^£.* extra a month could clear your debts by, /)).toBeVisible();
   const column = await app.getRow(/^Avalanche, /).getAttribute('aria-label');
   const [, expectedMonth] = /Debt-free, (.*?),/.exec(column);
-  await expect(app.getRow(/^Minimums only, /)).not.toContainText(expectedMonth);
+  await expect(app.getRow(/^Minimums, /)).not.toContainText(expectedMonth);
 
   await app.pressButton('Save as a scenario');
   await expect(app.getButton(/^Scenario, Avalanche, £.* extra$/)).toBeVisible();

@@ -1,8 +1,8 @@
+import { useDeferredValue, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScreenList } from '../../components/layout/screenContent';
 import { StackScreen } from '../../components/layout/StackScreen';
 import { useAppSelector } from '../../state/hooks';
-import { selectViewedDebt } from '../../state/selectors/debtSelectors';
 import { selectViewedProjection } from '../../state/selectors/forecastSelectors';
 import type { ScreenProps } from '../routes';
 import { describeDebtType } from './describeDebtType';
@@ -12,8 +12,13 @@ import { MissingDebtScreen } from './MissingDebtScreen';
 export function DebtDetailScreen({ route, navigation }: ScreenProps<'DebtDetail'>) {
   const { t } = useTranslation();
   const { debtId } = route.params;
-  const projection = useAppSelector(selectViewedProjection);
-  const debtProjection = useAppSelector((state) => selectViewedDebt(state, debtId));
+  // Deferred, so that saving in an editor above this screen does not wait for its rows.
+  const projection = useDeferredValue(useAppSelector(selectViewedProjection));
+  const debtProjection = projection.debts.find(({ debt }) => debt.id === debtId);
+  const rows = useMemo(
+    () => debtProjection && listDetailRows(t, { projection, debtProjection }),
+    [t, projection, debtProjection],
+  );
   if (!debtProjection) return <MissingDebtScreen />;
 
   const { debt } = debtProjection;
@@ -27,11 +32,7 @@ export function DebtDetailScreen({ route, navigation }: ScreenProps<'DebtDetail'
         onPress: () => navigation.navigate('DebtEditor', { debtId }),
       }}
     >
-      <ScreenList
-        data={listDetailRows(t, { projection, debtProjection })}
-        initialNumToRender={3}
-        renderItem={({ item }) => item}
-      />
+      <ScreenList data={rows} initialNumToRender={3} renderItem={({ item }) => item} />
     </StackScreen>
   );
 }

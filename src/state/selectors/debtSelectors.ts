@@ -6,16 +6,11 @@ import {
 } from '../../engine/debtInsights/longRun';
 import type { RootState } from '../rootReducer';
 import { selectOutdatedAccounts } from './checkInSelectors';
-import { selectViewedProjection } from './forecastSelectors';
 
 // Each cache is keyed weakly by a projection, and is freed with it.
 export const getDebtFreeDate = weakMapMemoize(findDebtFreeDate);
 export const getLongRunPayoff = weakMapMemoize(findLongRunPayoff);
 export const getLongRunProjection = weakMapMemoize(projectLongRun);
-
-/** Returns the debt under the viewed scenario, or undefined once it is deleted. */
-export const selectViewedDebt = (state: RootState, debtId: string) =>
-  selectViewedProjection(state).debts.find(({ debt }) => debt.id === debtId);
 
 /** Finds an account that pays one of `debtIds` and whose balance needs confirming. */
 export const selectOutdatedPayer = (state: RootState, debtIds: readonly string[]) =>

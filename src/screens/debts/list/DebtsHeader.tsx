@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Card } from '../../../components/ui/Card';
@@ -13,7 +14,7 @@ import { HeadlineBalance } from '../../shared/HeadlineBalance';
 import { ViewedScenarioPicker } from '../../shared/viewPickers';
 import { useDebtFreeFormatter } from '../useDebtFreeFormatter';
 
-export function DebtsHeader({ projection }: { projection: Projection }) {
+export const DebtsHeader = memo(function DebtsHeader({ projection }: { projection: Projection }) {
   const { t } = useTranslation();
   const { formatMoney } = useFormat();
   const formatDebtFree = useDebtFreeFormatter();
@@ -50,4 +51,4 @@ export function DebtsHeader({ projection }: { projection: Projection }) {
       </Card>
     </View>
   );
-}
+});
