@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SegmentedField } from '../../components/forms/choiceFields';
 import { EditorScreen, useCloseEditor } from '../../components/forms/EditorScreen';
@@ -36,6 +36,8 @@ export function ItemEditorScreen({ navigation, route }: ScreenProps<'ItemEditor'
   const applyEdit = usePlanEditor();
   const closeEditor = useCloseEditor(form);
   const [repricedDraft, setRepricedDraft] = useState<ItemDraft>();
+  // The essentials paint first, and the cards below them in the next render.
+  const showsLowerCards = useDeferredValue(true, false);
 
   function saveDraft(draft: ItemDraft): boolean {
     const message = t('items.saved', { name: draft.item.name });
@@ -90,10 +92,14 @@ export function ItemEditorScreen({ navigation, route }: ScreenProps<'ItemEditor'
         <ScheduleFields form={form} />
         <AccountFields form={form} />
       </Card>
-      <LivePreview form={form} />
-      <MoreOptionsCard form={form} />
-      <ChangesCard form={form} />
-      {existing && <ItemActions form={form} item={existing} onSave={submitDraft} />}
+      {showsLowerCards && (
+        <>
+          <LivePreview form={form} />
+          <MoreOptionsCard form={form} />
+          <ChangesCard form={form} />
+          {existing && <ItemActions form={form} item={existing} onSave={submitDraft} />}
+        </>
+      )}
       {existing && repricedDraft && (
         <AmountScopeSheet
           existing={existing}

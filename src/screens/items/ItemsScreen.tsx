@@ -76,6 +76,7 @@ export function ItemsScreen() {
       <ScreenList
         key={kind}
         data={rows}
+        initialNumToRender={7}
         keyExtractor={(row) => row.record.id}
         renderItem={renderRow}
         ListHeaderComponent={
