@@ -13,6 +13,7 @@ export async function launchAppStore(overrides = {}) {
     secrets: createMemorySecrets(),
     files: createMemoryFiles(),
     clock,
+    locale: 'en-GB',
     ...overrides,
   };
   const { dispatch, getState } = createAppStore(services);

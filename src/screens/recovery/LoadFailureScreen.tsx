@@ -1,8 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/ui/Button';
 import type { IconCircleProps } from '../../components/ui/IconCircle';
-import { DEFAULT_STORED_DATA } from '../../services/store';
+import { useServices } from '../../services/services';
 import { useAppDispatch, useAppSelector } from '../../state/hooks';
+import { createInitialData } from '../../state/persistence/initialData';
 import { loadData } from '../../state/persistence/loadData';
 import { flushData } from '../../state/persistence/saveData';
 import { dataLoaded, type LoadFailure } from '../../state/slices/storageSlice';
@@ -25,17 +26,18 @@ interface LoadFailureScreenProps {
 export function LoadFailureScreen({ failure, onImport }: LoadFailureScreenProps) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
+  const { locale } = useServices();
   const isRetryable = failure !== 'corrupt' && failure !== 'newerVersion';
   const hasRetried = useAppSelector((state) => state.storage.loadId > 1);
   const isErasable = hasRetried && (failure === 'unreadable' || failure === 'lockUnreadable');
 
   function startImport() {
     onImport();
-    dispatch(dataLoaded(DEFAULT_STORED_DATA));
+    dispatch(dataLoaded(createInitialData(locale)));
   }
 
   function startEmptyPlan() {
-    dispatch(dataLoaded(DEFAULT_STORED_DATA));
+    dispatch(dataLoaded(createInitialData(locale)));
     void dispatch(flushData());
   }
 

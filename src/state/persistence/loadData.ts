@@ -1,26 +1,29 @@
 import type { UnknownAction } from '@reduxjs/toolkit';
 import type { Services } from '../../services/services';
-import { DEFAULT_STORED_DATA, type LoadResult } from '../../services/store';
+import type { LoadResult } from '../../services/store';
 import { readLockState } from '../lock/lockEntries';
 import type { AppThunk } from '../rootReducer';
 import { lockLoaded } from '../slices/lockSlice';
 import { dataLoaded, loadFailed, loadStarted } from '../slices/storageSlice';
+import { createInitialData } from './initialData';
 
 const LOAD_TIMEOUT_MS = 5000;
 
-function createResultAction(result: LoadResult): UnknownAction {
+function createResultAction(result: LoadResult, locale: string): UnknownAction {
   if (result.status === 'loaded') return dataLoaded(result.data);
-  return result.status === 'empty' ? dataLoaded(DEFAULT_STORED_DATA) : loadFailed(result.status);
+  return result.status === 'empty'
+    ? dataLoaded(createInitialData(locale))
+    : loadFailed(result.status);
 }
 
 /** Returns the actions that apply what is stored. Data is never applied without its lock. */
-async function readStoredState({ store, secrets }: Services): Promise<UnknownAction[]> {
+async function readStoredState({ store, secrets, locale }: Services): Promise<UnknownAction[]> {
   const result = await store.load().catch(() => undefined);
   if (!result) return [loadFailed('unreadable')];
   try {
     // A lock with no data remains from an erase or, on iOS, from an earlier install.
     if (result.status === 'empty') await secrets.clear();
-    return [lockLoaded(await readLockState(secrets)), createResultAction(result)];
+    return [lockLoaded(await readLockState(secrets)), createResultAction(result, locale)];
   } catch {
     return [loadFailed('lockUnreadable')];
   }

@@ -5,7 +5,7 @@ import { deleteRecords } from '../../domain/edits/deleteRecords';
 import { editPlan } from '../editPlan';
 import { preferencesChanged } from '../slices/preferencesSlice';
 
-test('an edit saves exactly the collections that it changed, in one tick', async () => {
+test('an edit saves only the collections that it changed and the settings, in one tick', async () => {
   const store = createMemoryStore(buildPlan({ items: [buildItem()] }));
   const save = jest.spyOn(store, 'save');
   const { dispatch } = await launchAppStore({ store });
@@ -13,7 +13,18 @@ test('an edit saves exactly the collections that it changed, in one tick', async
   expect(save.mock.calls).toEqual([
     ['accounts', []],
     ['items', []],
+    ['settings', buildPlan().settings],
   ]);
+});
+
+test('a new install keeps the settings of its first region', async () => {
+  const { dispatch, services } = await launchAppStore({
+    store: createMemoryStore(),
+    locale: 'en-US',
+  });
+  dispatch(preferencesChanged({ theme: 'dark' }));
+  const { getState } = await launchAppStore({ ...services, locale: 'de-DE' });
+  expect(getState().plan.settings).toMatchObject({ currency: '$', weekStart: 0 });
 });
 
 test.each(['corrupt', 'newerVersion'])(

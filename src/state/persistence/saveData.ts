@@ -12,7 +12,9 @@ function saveCollections(collections: readonly (keyof StoredData)[]): AppThunk<P
     const { status, isErasing } = getState().storage;
     if (status !== 'ready' || isErasing) return false;
     const data = selectStoredData(getState());
-    const isSaved = await Promise.all(collections.map((name) => store.save(name, data[name]))).then(
+    // A new install's settings come from the phone's region, so they are unsaved though unchanged.
+    const names = [...new Set([...collections, 'settings' as const])];
+    const isSaved = await Promise.all(names.map((name) => store.save(name, data[name]))).then(
       () => true,
       () => false,
     );
