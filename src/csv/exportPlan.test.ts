@@ -8,7 +8,7 @@ import {
   buildSpend,
 } from '../../test/builders';
 import { importCsv } from '../../test/csv';
-import { COLLECTION_NAMES } from '../domain/collections';
+import { COLLECTION_NAMES, MAX_CURRENCY_LENGTH } from '../domain/collections';
 import { MAX_DAY, MIN_DAY } from '../domain/day';
 import { MAX_MONEY } from '../domain/money';
 import { EMPTY_PLAN } from '../domain/plan';
@@ -117,7 +117,8 @@ describe('export then import', () => {
     const account = fc
       .record({ id, name: text, balance: amount, balanceDate: day })
       .map(buildAccount);
-    const property = fc.property(account, text, text, (record, note, currency) => {
+    const symbol = text.filter((value) => value.length <= MAX_CURRENCY_LENGTH);
+    const property = fc.property(account, text, symbol, (record, note, currency) => {
       const plan = buildPlan({
         accounts: [record],
         spends: [buildSpend({ accountId: record.id, note })],

@@ -154,3 +154,8 @@ describe('settings', () => {
     expect(listProblems(preview)).toEqual([[3, 'record', 'repeatedSettings']]);
   });
 });
+
+test('a currency symbol of more than five characters makes the settings row bad', () => {
+  const text = buildCsv([{ record: 'settings', formatVersion: '1', currency: 'pounds' }]);
+  expect(listProblems(previewCsv(text))).toEqual([[2, 'currency', 'textTooLong']]);
+});

@@ -21,7 +21,8 @@ export interface ReferenceType {
 }
 
 type FieldType =
-  | { type: 'text' | 'colour' | 'day' | 'boolean' }
+  | { type: 'text'; maxLength?: number }
+  | { type: 'colour' | 'day' | 'boolean' }
   | { type: 'money'; sign: 'any' | 'nonNegative' | 'positive' }
   | { type: 'rate'; max?: number }
   | { type: 'integer'; min: number; max: number }
@@ -219,8 +220,10 @@ export const COLLECTIONS: {
 
 export const COLLECTION_NAMES = Object.keys(COLLECTIONS) as CollectionName[];
 
+export const MAX_CURRENCY_LENGTH = 5;
+
 export const SETTINGS_FIELDS: FieldTable<Settings> = {
-  currency: TEXT,
+  currency: { type: 'text', maxLength: MAX_CURRENCY_LENGTH },
   weekStart: defineInteger(0, 6),
   defaultHorizon: defineEnum(HORIZONS),
 };

@@ -11,10 +11,10 @@ function isInteger(value: unknown): value is number {
   return Number.isInteger(value);
 }
 
-function validateText(value: unknown): FieldViolation {
+function validateText(value: unknown, max = MAX_TEXT_LENGTH): FieldViolation {
   if (typeof value !== 'string') return { reason: 'notText' };
   if (value === '') return { reason: 'required' };
-  return value.length > MAX_TEXT_LENGTH ? { reason: 'textTooLong' } : undefined;
+  return value.length > max ? { reason: 'textTooLong', params: { max } } : undefined;
 }
 
 function validateMoney(value: unknown, sign: 'any' | 'nonNegative' | 'positive'): FieldViolation {
@@ -35,6 +35,7 @@ export function validateField(definition: FieldDefinition, value: unknown): Fiel
   if (value === undefined) return definition.isOptional ? undefined : { reason: 'required' };
   switch (definition.type) {
     case 'text':
+      return validateText(value, definition.maxLength);
     case 'reference':
       return validateText(value);
     case 'money':

@@ -3,7 +3,7 @@ import type { ViolationReason } from '../../domain/validation/violation';
 export const validation = {
   required: 'This needs filling in',
   notText: 'This must be text',
-  textTooLong: 'Use 10,000 characters or fewer',
+  textTooLong: 'Use {{max, integer}} characters or fewer',
   notColour: 'Use a colour such as #22C55E',
   notDate: 'This is not a real date',
   yearOutOfRange: 'Use a year from 1900 to 2199',

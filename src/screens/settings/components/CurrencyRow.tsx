@@ -6,11 +6,10 @@ import { useEditorForm } from '../../../components/forms/useEditorForm';
 import { useInputValue } from '../../../components/forms/useField';
 import { ChipGroup } from '../../../components/ui/ChipGroup';
 import { ValueRow } from '../../../components/ui/ValueRow';
-import { SETTINGS_FIELDS } from '../../../domain/collections';
+import { MAX_CURRENCY_LENGTH, SETTINGS_FIELDS } from '../../../domain/collections';
 import { validateFields } from '../../../domain/validation/validateRecord';
 
 const COMMON_SYMBOLS = ['£', '$', '€', '¥', '₹', 'kr'].map((value) => ({ value, label: value }));
-const MAX_SYMBOL_LENGTH = 5;
 
 interface CurrencyRowProps {
   currency: string;
@@ -46,7 +45,7 @@ function CurrencySheet({ currency, onChange, onClose }: CurrencyRowProps & { onC
         name="currency"
         label={t('settings.currencyField')}
         hint={t('settings.currencyHint')}
-        maxLength={MAX_SYMBOL_LENGTH}
+        maxLength={MAX_CURRENCY_LENGTH}
         autoCapitalize="none"
         autoCorrect={false}
       />
