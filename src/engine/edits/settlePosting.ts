@@ -1,18 +1,36 @@
 import { composeEdits } from '../../domain/edits/composeEdits';
 import { saveRecords } from '../../domain/edits/saveRecords';
 import { matchesSettlement, setSettled, type SettlementKey } from '../../domain/edits/setSettled';
-import { toMoney } from '../../domain/money';
+import { sumMoney, toMoney, type Money } from '../../domain/money';
 import type { Plan, PlanEdit } from '../../domain/plan';
 import type { Account } from '../../domain/records';
 import type { Posting } from '../accounts/postings';
+import { projectDebtsPaidFrom } from '../accounts/projectAccount';
+import { listPostingStreams } from '../accounts/streams';
+import { createContext } from '../context';
 
 export function getSettlementKey(posting: Posting, holderId = posting.accountId): SettlementKey {
   return { holderId, sourceId: posting.source.id, date: posting.date };
 }
 
 /**
+ * Sums what a settlement of `posting` covers in `account`: all postings of its source on its date.
+ * A stored balance is common to all scenarios, so the amounts are the baseline's.
+ */
+function sumCoveredPostings(plan: Plan, account: Account, { source, date }: Posting): Money {
+  const context = createContext(plan, date);
+  const debts = projectDebtsPaidFrom(context, account, date);
+  const amounts = listPostingStreams(context, account.id, { first: date, last: date }, debts)
+    .filter(({ origin }) => origin.source.id === source.id)
+    .flatMap(({ table, isInflow }) =>
+      Array.from(table.expected, (amount) => (isInflow ? amount : -amount)),
+    );
+  return sumMoney(amounts);
+}
+
+/**
  * Returns the accounts in which switching `posting` between settled and unsettled takes effect,
- * each with the balance that leaves its later forecast unchanged. A transfer can have two.
+ * each with the balance that leaves its later baseline unchanged. A transfer can have two.
  */
 export function listAdjustedAccounts(plan: Plan, posting: Posting): Account[] {
   const wasSettled = posting.status === 'settled';
@@ -28,7 +46,7 @@ export function listAdjustedAccounts(plan: Plan, posting: Posting): Account[] {
     .filter(({ id, archived }) => legIds.includes(id) && !archived)
     .filter(({ id, balanceDate }) => balanceDate <= posting.date && isSettledIn(id) === wasSettled)
     .map((account) => {
-      const amount = account.id === posting.accountId ? posting.amount : -posting.amount;
+      const amount = sumCoveredPostings(plan, account, posting);
       return { ...account, balance: toMoney(account.balance + (wasSettled ? -amount : amount)) };
     });
 }
