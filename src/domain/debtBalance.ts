@@ -13,6 +13,10 @@ export interface BalanceQuestion {
   readonly isIncludedByDefault: boolean;
 }
 
+export function isCharge({ type }: DebtEvent): boolean {
+  return type === 'purchase' || type === 'fee';
+}
+
 /** Tells whether `event` moves the balance exactly once, so that a balance can include it. */
 export function isOneOffMovement(event: DebtEvent): boolean {
   return event.type !== 'limit_change' && !event.repeatMonthly;

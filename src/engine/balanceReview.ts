@@ -39,11 +39,21 @@ export function isEntryIncluded(entry: ReviewEntry, answers: ReviewAnswers): boo
   return answers.get(entry.key) ?? (isInOpeningBalance(entry) || entry.posting.kind === 'spend');
 }
 
+/** Tells whether one of `entries` is the debt payment whose amount includes `extra`. */
+function hasPaymentWithExtra(entries: readonly ReviewEntry[], extra: PendingExtra): boolean {
+  return entries.some(
+    ({ posting }) => posting.source.id === extra.debt.id && posting.date === extra.paymentDate,
+  );
+}
+
 export function getExpectedBalance(review: BalanceReview, answers: ReviewAnswers): Money {
-  const sumEntries = (isCounted: (entry: ReviewEntry) => boolean) =>
-    sumMoney(review.entries.filter(isCounted).map((entry) => entry.posting.amount));
-  const includedTotal = sumEntries((entry) => isEntryIncluded(entry, answers));
-  return toMoney(review.openingBalance - sumEntries(isInOpeningBalance) + includedTotal);
+  const sumEntries = (entries: readonly ReviewEntry[]) =>
+    sumMoney(entries.map((entry) => entry.posting.amount));
+  const included = review.entries
+    .filter((entry) => isEntryIncluded(entry, answers))
+    .filter(({ extra }, _, entries) => !extra || !hasPaymentWithExtra(entries, extra));
+  const assumed = review.entries.filter(isInOpeningBalance);
+  return toMoney(review.openingBalance - sumEntries(assumed) + sumEntries(included));
 }
 
 /** Lists what is due on the account's balanceDate or soon after, and could already have gone. */

@@ -1,7 +1,9 @@
-import { addMonths, type Day } from '../domain/day';
+import type { Day } from '../domain/day';
+import { isInDebtBalance } from '../domain/debtBalance';
+import { getEffectiveDate } from '../domain/debtDates';
 import { toMoney, type Money } from '../domain/money';
 import type { Debt, DebtEvent } from '../domain/records';
-import type { ForecastContext } from './context';
+import { getSettledDates, type ForecastContext } from './context';
 import { getDebtBalance, projectDebt } from './debts/projectDebt';
 
 /** A single extra payment whose date has come, which the forecast takes on a later payment date. */
@@ -24,11 +26,12 @@ export function listPendingExtras(context: ForecastContext): PendingExtra[] {
       (event) => event.type === 'extra_payment' && !event.repeatMonthly && event.date <= today,
     );
     if (accountId === undefined || dueExtras.length === 0) return [];
-    const projection = projectDebt(context, debt, addMonths(today, 2));
-    const owed = getDebtBalance(projection, today) ?? 0;
+    const owed = getDebtBalance(projectDebt(context, debt, today), today) ?? 0;
+    const settledDates = getSettledDates(context, accountId, debt.id);
     return dueExtras.flatMap((event) => {
-      const paymentDate = projection.extraPaymentDates.get(event.id);
-      if (paymentDate === undefined || paymentDate <= today) return [];
+      const paymentDate = getEffectiveDate(debt, event);
+      const isPaid = settledDates.has(paymentDate) || isInDebtBalance(context.plan, debt, event);
+      if (isPaid || owed === 0 || paymentDate <= today) return [];
       return { event, debt, accountId, amount: toMoney(Math.min(event.amount, owed)), paymentDate };
     });
   });

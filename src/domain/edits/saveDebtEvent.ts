@@ -1,5 +1,5 @@
 import type { Day } from '../day';
-import { findUnmovedEvent, isInDebtBalance, isOneOffMovement } from '../debtBalance';
+import { findUnmovedEvent, isCharge, isInDebtBalance, isOneOffMovement } from '../debtBalance';
 import { toMoney, type Money } from '../money';
 import { findById, type Plan, type PlanEdit } from '../plan';
 import type { Debt, DebtEvent } from '../records';
@@ -12,7 +12,6 @@ import { saveRecord } from './saveRecords';
  * event gives undefined: a scenario must not change the balance that the baseline shares.
  */
 export function getCorrectedBalance(plan: Plan, debt: Debt, event: DebtEvent): Money | undefined {
-  const isCharge = ({ type }: DebtEvent) => type === 'purchase' || type === 'fee';
   const isEarlierCharge = isCharge(event) && event.date < debt.balanceDate;
   if (!isEarlierCharge || event.scenarioId !== undefined) return undefined;
   const previous = findById(plan.debtEvents, event.id);

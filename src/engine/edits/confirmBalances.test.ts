@@ -28,7 +28,7 @@ function checkIn(records, { sourceId, answer, balance } = {}) {
   const reviews = listBalanceReviews(createContext(plan, TODAY), listCheckIns(plan, TODAY));
   const keys = reviews
     .flatMap((review) => review.entries)
-    .filter((entry) => (entry.extra?.event ?? entry.posting.source).id === sourceId)
+    .filter((entry) => [sourceId].flat().includes((entry.extra?.event ?? entry.posting.source).id))
     .map((entry) => entry.key);
   const confirmation = {
     answers: new Map(keys.map((key) => [key, answer])),
@@ -108,6 +108,49 @@ describe.each(['2027-01-04', '2027-01-07'])('an extra of 300.00 dated %s and tic
     expect(projectView(plan).projection.debts[0].rows[0]).toMatchObject({ closing: 600_00 });
   });
 });
+
+test('a ticked extra counts once if the payment that it joins is in the balance too', () => {
+  const records = {
+    debts: [buildDebt({ balanceDate: '2027-01-01', paymentDay: 10 })],
+    debtEvents: [buildDebtEvent({ type: 'extra_payment', amount: '300.00', date: '2027-01-04' })],
+  };
+  const plan = checkIn(records, { sourceId: ['debt', 'debtEvent'], answer: true });
+  expect(readAccount(plan, 'account', '2027-01-07', '2027-01-10')).toEqual(['600.00', '600.00']);
+});
+
+test('an extra whose payment is already settled cannot come off the balance again', () => {
+  const records = {
+    debts: [buildDebt({ balanceDate: '2027-01-01' })],
+    debtEvents: [buildDebtEvent({ type: 'extra_payment', amount: '300.00', date: '2027-01-04' })],
+    settlements: [buildSettlement({ sourceId: 'debt', date: '2027-01-15' })],
+  };
+  const plan = checkIn(records, { sourceId: 'debtEvent', answer: true });
+  expect(readAccount(plan, 'account', '2027-01-07', '2027-01-15')).toEqual(['1000.00', '1000.00']);
+});
+
+test('a ticked extra reduces a minimum payment that would have cleared the debt', () => {
+  const records = {
+    debts: [buildDebt({ balanceDate: '2027-01-01', minFixed: '1000.00' })],
+    debtEvents: [buildDebtEvent({ type: 'extra_payment', amount: '300.00', date: '2027-01-04' })],
+  };
+  const plan = checkIn(records, { sourceId: 'debtEvent', answer: true, balance: '700.00' });
+  expect(readAccount(plan, 'account', '2027-01-15')).toEqual(['0.00']);
+});
+
+test.each(['2027-01-01', '2027-01-07'])(
+  "a ticked extra clears today's purchase on a card that owed nothing on %s",
+  (balanceDate) => {
+    const records = {
+      debts: [buildDebt({ balance: '0', balanceDate })],
+      debtEvents: [
+        buildDebtEvent({ id: 'purchase', date: TODAY }),
+        buildDebtEvent({ type: 'extra_payment', date: TODAY }),
+      ],
+    };
+    const plan = checkIn(records, { sourceId: 'debtEvent', answer: true });
+    expect(readAccount(plan, 'account', '2027-01-07', '2027-01-15')).toEqual(['900.00', '900.00']);
+  },
+);
 
 test('confirming any plan leaves it valid', () => {
   fc.assert(

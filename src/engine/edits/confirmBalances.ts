@@ -1,11 +1,9 @@
-import { addDays, type Day } from '../../domain/day';
-import { listBalanceQuestions } from '../../domain/debtBalance';
+import type { Day } from '../../domain/day';
 import { composeEdits } from '../../domain/edits/composeEdits';
-import { saveDebt } from '../../domain/edits/saveDebt';
 import { saveRecord } from '../../domain/edits/saveRecords';
 import { setSettled } from '../../domain/edits/setSettled';
 import { toMoney, type Money } from '../../domain/money';
-import { findById, type PlanEdit } from '../../domain/plan';
+import type { PlanEdit } from '../../domain/plan';
 import {
   getExpectedBalance,
   isEntryIncluded,
@@ -13,9 +11,7 @@ import {
   type ReviewAnswers,
   type ReviewEntry,
 } from '../balanceReview';
-import { createContext } from '../context';
-import { getDebtBalance, projectDebt } from '../debts/projectDebt';
-import type { PendingExtra } from '../pendingExtras';
+import { markExtraPaid } from './markExtraPaid';
 import { moveOccurrence } from './moveOccurrence';
 import { getSettlementKey } from './settlePosting';
 
@@ -46,22 +42,6 @@ export function settleEntries(
       setSettled(getSettlementKey(entry.posting), isEntryIncluded(entry, answers), createId),
     );
   return composeEdits(...edits);
-}
-
-/** Restates the debt as of `today` with `extra` paid, so that its payment date does not take it. */
-function markExtraPaid(extra: PendingExtra, today: Day, createId: () => string): PlanEdit {
-  return (plan) => {
-    const debt = findById(plan.debts, extra.debt.id) ?? extra.debt;
-    const yesterday = addDays(today, -1);
-    const projection = projectDebt(createContext(plan, yesterday), debt, yesterday);
-    const openingBalance = getDebtBalance(projection, yesterday) ?? debt.balance;
-    const balance = toMoney(Math.max(0, openingBalance - extra.amount));
-    const restated = { ...debt, balance, balanceDate: today };
-    const includedIds = listBalanceQuestions(plan, restated)
-      .filter((question) => question.isIncludedByDefault)
-      .map((question) => question.sourceId);
-    return saveDebt(restated, [...includedIds, extra.event.id], { today, createId })(plan);
-  };
 }
 
 function rescheduleEntry({ posting }: ReviewEntry, newDate: Day, createId: () => string): PlanEdit {
