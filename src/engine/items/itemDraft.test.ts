@@ -85,3 +85,32 @@ test("a transfer that becomes an expense loses its destination's settlement", ()
   const plan = saveItem(buildPlan({ accounts, items, settlements }), buildItem({ start: TODAY }));
   expect(listSettlements(plan)).toEqual(['account 2027-01-07']);
 });
+
+describe('when a bill moves from the 1st to the 3rd', () => {
+  function rescheduleWithChange(fields) {
+    const changes = [buildItemChange(fields)];
+    const plan = buildPlan({ items: [buildItem()], itemChanges: changes });
+    const [{ from, until }] = saveItem(plan, buildItem({ start: '2027-02-03' }), {
+      changes,
+    }).itemChanges;
+    return [from, until].map(formatIsoDay);
+  }
+
+  it.each([{ type: 'pause' }, { type: 'amount', amount: '50.00' }])(
+    'a one-day $type change follows its occurrence',
+    (fields) => {
+      const dates = rescheduleWithChange({ ...fields, from: '2027-03-01', until: '2027-03-01' });
+      expect(dates).toEqual(['2027-03-03', '2027-03-03']);
+    },
+  );
+
+  it('a longer change keeps its dates', () => {
+    const dates = rescheduleWithChange({ from: '2027-03-01', until: '2027-03-31' });
+    expect(dates).toEqual(['2027-03-01', '2027-03-31']);
+  });
+
+  it('a one-day change that covered no occurrence keeps its date', () => {
+    const dates = rescheduleWithChange({ from: '2027-03-02', until: '2027-03-02' });
+    expect(dates).toEqual(['2027-03-02', '2027-03-02']);
+  });
+});

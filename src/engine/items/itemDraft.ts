@@ -2,8 +2,9 @@ import { composeEdits } from '../../domain/edits/composeEdits';
 import { saveRecord } from '../../domain/edits/saveRecords';
 import { findById, type Plan, type PlanEdit } from '../../domain/plan';
 import type { Account, Item, ItemChange } from '../../domain/records';
+import { reconcileSettlements } from '../edits/reconcileSettlements';
 import { listOccurrences } from '../schedule/occurrences';
-import { reconcileSettlements } from './reconcileSettlements';
+import { reconcileChanges } from './reconcileChanges';
 
 /** An item and the records that are saved with it. */
 export interface ItemDraft {
@@ -28,7 +29,7 @@ export function listSettleableAccounts(plan: Plan, item: Item): Account[] {
   );
 }
 
-function replaceChanges({ item, changes }: ItemDraft): PlanEdit {
+function replaceChanges(item: Item, changes: readonly ItemChange[]): PlanEdit {
   return (plan) => {
     const others = plan.itemChanges.filter((change) => change.itemId !== item.id);
     if (changes.length === 0 && others.length === plan.itemChanges.length) return plan;
@@ -38,7 +39,7 @@ function replaceChanges({ item, changes }: ItemDraft): PlanEdit {
 
 export function saveItemDraft(draft: ItemDraft, createId: () => string): PlanEdit {
   return (plan) => {
-    const { item, settledAccountIds } = draft;
+    const { item, changes, settledAccountIds } = draft;
     const existing = findById(plan.items, item.id);
     const settlementEdits = listSettleableAccounts(plan, item)
       .filter((account) => settledAccountIds.includes(account.id))
@@ -47,7 +48,7 @@ export function saveItemDraft(draft: ItemDraft, createId: () => string): PlanEdi
       );
     return composeEdits(
       saveRecord('items', item),
-      replaceChanges(draft),
+      replaceChanges(item, existing ? reconcileChanges(existing, item, changes) : changes),
       ...(existing ? [reconcileSettlements(existing, item)] : settlementEdits),
     )(plan);
   };
