@@ -1,4 +1,4 @@
-import { buildDebt, buildDebtEvent } from '../builders';
+import { buildAccount, buildDebt, buildDebtEvent } from '../builders';
 import { buildCard, openDebtDetail, openDebtsTab } from './support/debts';
 import { expect, test } from './support/fixtures';
 
@@ -96,4 +96,22 @@ test('deleting a debt returns to the tab, and can be undone', async ({ app }) =>
   await expect(app.getText('No debts added')).toBeVisible();
   await app.pressButton('Undo');
   await expect(app.getRow('Total owed, £1,000.00')).toBeVisible();
+});
+
+test('a payment since the account balance still leaves it when the debt is restated', async ({
+  app,
+}) => {
+  const accounts = [buildAccount({ balanceDate: '2026-12-10' })];
+  await openDebtDetail(app, { accounts, debts: [OLDER_LOAN] });
+  await app.pressButton('Edit debt');
+  await app.fillFields({ 'Monthly payment': '150' });
+  await app.pressButton('Save');
+  await expect(app.getText('Update Current account first')).toBeVisible();
+  await app.pressButton('Update balance');
+  await app.pressButton('Confirm');
+  await app.pressButton('From today');
+  await expect(app.getButton('Edit debt')).toBeVisible();
+  await app.pressButton('Back');
+  await app.openTab('Forecast');
+  await expect(app.getRow(/^Balance today, £900.00/)).toBeVisible();
 });

@@ -6,7 +6,7 @@ import { composeEdits } from './composeEdits';
 import { includeInBalance, removeSettlements, savePendingEvent } from './debtSettlements';
 import { saveRecord } from './saveRecords';
 
-interface EditEnvironment {
+export interface EditEnvironment {
   today: Day;
   createId(): string;
 }

@@ -38,6 +38,11 @@ export const debtEditor = {
   deleteMessage:
     'Its payments leave your forecast. Its purchases, fees, extra payments and limit changes go too, in every scenario.',
   deleted: 'Debt deleted',
+  payer: {
+    title: 'Update {{name}} first',
+    message:
+      'Its balance is from {{date, day}}, and a payment to this debt has been due since. Updating it first keeps that payment counted.',
+  },
   termsStart: {
     title: 'When do the new terms start?',
     message:

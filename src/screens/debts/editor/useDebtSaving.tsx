@@ -2,15 +2,18 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Dialog } from '../../../components/overlays/Dialog';
 import { listBalanceQuestions, type BalanceQuestion } from '../../../domain/debtBalance';
-import { saveDebt } from '../../../domain/edits/saveDebt';
-import type { Debt } from '../../../domain/records';
+import { findById } from '../../../domain/plan';
+import type { Account, Debt } from '../../../domain/records';
 import { rebaseChangedTerms } from '../../../engine/debtInsights/termsChange';
+import { findUnconfirmedPayer, saveEditedDebt } from '../../../engine/edits/saveEditedDebt';
 import { createId } from '../../../state/createId';
 import { useAppStore } from '../../../state/hooks';
 import { usePlanEditor } from '../../shared/usePlanEditor';
 import { BalanceQuestionsSheet } from './BalanceQuestionsSheet';
+import { PayerCheckIn } from './PayerCheckIn';
 
 type SaveStep =
+  | { kind: 'payer'; debt: Debt; payer: Account }
   | { kind: 'termsStart'; debt: Debt; rebased: Debt }
   | { kind: 'balance'; debt: Debt; questions: BalanceQuestion[] };
 
@@ -19,12 +22,13 @@ export function useDebtSaving(onSaved: () => void) {
   const { t } = useTranslation();
   const store = useAppStore();
   const applyEdit = usePlanEditor();
+  const [initialDebts] = useState(() => store.getState().plan.debts);
   const [step, setStep] = useState<SaveStep>();
   const closePrompt = () => setStep(undefined);
 
   function commitDebt(debt: Debt, includedIds: readonly string[]) {
     closePrompt();
-    const edit = saveDebt(debt, includedIds, { today: store.getState().today, createId });
+    const edit = saveEditedDebt(debt, includedIds, { today: store.getState().today, createId });
     if (applyEdit(edit, { message: t('debtEditor.saved'), isUndoable: true })) onSaved();
   }
 
@@ -34,14 +38,43 @@ export function useDebtSaving(onSaved: () => void) {
     else commitDebt(debt, []);
   }
 
-  function startSaving(debt: Debt) {
+  function confirmTerms(debt: Debt) {
     const { plan, today } = store.getState();
     const rebased = rebaseChangedTerms(plan, debt, today);
     if (rebased) setStep({ kind: 'termsStart', debt, rebased });
     else confirmBalance(debt);
   }
 
+  function findPayerToConfirm(debt: Debt) {
+    const { plan, today } = store.getState();
+    return findUnconfirmedPayer(plan, rebaseChangedTerms(plan, debt, today) ?? debt, today);
+  }
+
+  /** A check-in can restate the stored debt, which a balance that was not edited must follow. */
+  function refreshBalance(debt: Debt): Debt {
+    const initial = findById(initialDebts, debt.id);
+    if (initial?.balance !== debt.balance || initial.balanceDate !== debt.balanceDate) return debt;
+    const { balance, balanceDate } = findById(store.getState().plan.debts, debt.id) ?? debt;
+    return { ...debt, balance, balanceDate };
+  }
+
+  function resumeSaving(debt: Debt) {
+    if (findPayerToConfirm(debt)) closePrompt();
+    else confirmTerms(debt);
+  }
+
+  function startSaving(formResult: Debt) {
+    const debt = refreshBalance(formResult);
+    const payer = findPayerToConfirm(debt);
+    if (payer) setStep({ kind: 'payer', debt, payer });
+    else confirmTerms(debt);
+  }
+
   function renderPrompt(current: SaveStep): ReactNode {
+    if (current.kind === 'payer') {
+      const handleClose = () => resumeSaving(refreshBalance(current.debt));
+      return <PayerCheckIn account={current.payer} onClose={handleClose} />;
+    }
     if (current.kind === 'balance') {
       return (
         <BalanceQuestionsSheet
