@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { buildItem, buildPlan, TODAY } from '../builders';
-import { pressButton, renderApp } from './renderApp';
+import { pressButton, pressControl, renderApp } from './renderApp';
 
 const PLAN = buildPlan({ items: [buildItem()] });
 
@@ -17,6 +17,7 @@ test('a shared export restores the plan after erasing', async () => {
   await pressButton('Share');
   await screen.findByText('Export shared');
   expect(store.data.preferences.lastExportDate).toBe(TODAY);
+  await pressControl('checkbox', /^I understand/);
   await pressButton('Erase everything');
   await screen.findByText('Add your first account');
 

@@ -50,6 +50,7 @@ test('export, erase and import restore every record and the forecast', async ({ 
   expect(file).toEqual({ name: 'tideline-2027-01-07.csv', text: exportPlan(plan) });
 
   await app.pressButton('Erase all data');
+  await app.getByRole('checkbox', /^I understand/).click();
   await app.pressButton('Erase everything');
   await expect(app.getButton('Add your first account')).toBeVisible();
 

@@ -26,5 +26,4 @@ export const settings = {
   onlyCopy: 'This phone holds the only copy of your plan. Export it now and then as a backup.',
   privacy: 'There is no account, no internet access and no link to a bank.',
   exportFirst: 'Export first',
-  erased: 'All data erased',
 } as const;

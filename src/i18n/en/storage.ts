@@ -37,6 +37,7 @@ export const storage = {
     message:
       'This deletes everything in Tideline from this phone, and turns off the app lock. It cannot be undone.',
     acknowledgement: 'I understand that this cannot be undone',
+    done: 'All data erased',
     failed: 'Could not erase your data, try again',
   },
   crash: {
