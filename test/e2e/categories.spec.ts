@@ -48,7 +48,7 @@ test.describe('the category picker', () => {
   test.beforeEach(async ({ app }) => {
     await openBudgets(app, plan);
     await app.pressButton('Add budget');
-    await app.pressButton('Category, Uncategorised');
+    await app.pressButton('Category, Same as the name');
     await app.pressButton('New category');
   });
 

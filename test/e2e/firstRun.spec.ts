@@ -1,5 +1,6 @@
 import { buildItem, buildPlan } from '../builders';
 import { expect, test } from './support/fixtures';
+import { launchAndAddAccount } from './support/items';
 
 const salary = buildItem({ id: 'salary', name: 'Salary', direction: 'in' });
 
@@ -54,4 +55,20 @@ test('the checklist can be dismissed', async ({ app }) => {
   await app.launch({ plan: buildPlan() });
   await app.pressButton('Dismiss the checklist');
   await expect(app.getText('Finish your forecast')).toHaveCount(0);
+});
+
+test.describe('on a phone in the United States', () => {
+  test.use({ locale: 'en-US' });
+
+  test('the first account is in dollars', async ({ app }) => {
+    await launchAndAddAccount(app);
+    await expect(app.getRow(/^Balance today, \$1,000.00/)).toBeVisible();
+  });
+
+  test('British bills are not suggested', async ({ app }) => {
+    await launchAndAddAccount(app);
+    await app.pressButton(/^Add your bills/);
+    await expect(app.getButton('Rent')).toBeVisible();
+    await expect(app.getButton('Council tax')).toBeHidden();
+  });
 });

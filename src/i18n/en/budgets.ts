@@ -37,6 +37,8 @@ export const budgets = {
     over: '{{amount, signedMoney}} over',
     under: '{{amount, money}} under',
     exact: 'On budget',
+    unknown: 'Not yet',
+    needsSpend: 'Log a spend first',
     fewDays_one: 'Early days: this projection rests on just 1 day.',
     fewDays_other: 'Early days: this projection rests on just {{count}} days.',
   },
@@ -76,6 +78,7 @@ export const budgets = {
       'This period runs from {{first, day}} to {{last, day}}, at about {{share, money}} a day.',
     firstPreview:
       'The first period runs from {{first, day}} to {{last, day}}, at about {{share, money}} a day.',
+    sameAsName: 'Same as the name',
     useNameAsCategory: 'Categorise as {{name}}',
     overlapTitle: 'Both will be counted',
     overlap_one:

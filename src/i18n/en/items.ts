@@ -28,6 +28,7 @@ export const items = {
     ],
     transfer: ['Monthly saving', 'Holiday fund', 'Joint account', 'Cash withdrawal'],
   },
+  britishSuggestions: ['Child Benefit', 'Universal Credit', 'Council tax', 'TV licence'],
   list: {
     kind: 'Kind of item',
     kinds: { recurring: 'Recurring', oneoff: 'One-off', transfer: 'Transfers' },
@@ -177,6 +178,7 @@ export const items = {
     confirm: 'End item',
   },
   delete: {
+    action: 'Delete item',
     title: 'Delete {{name}}?',
     repeating:
       'It leaves your Baseline and every scenario, past payments included. To stop it and keep those, use End.',

@@ -12,6 +12,7 @@ import { saveBudget } from '../../domain/edits/saveBudget';
 import type { Budget } from '../../domain/records';
 import type { ScreenProps } from '../routes';
 import { AccountField } from '../shared/AccountField';
+import { useAddCategory } from '../shared/useAddCategory';
 import { useEditedRecord } from '../shared/useEditedRecord';
 import { usePlanEditor } from '../shared/usePlanEditor';
 import { BudgetCategoryField } from './components/BudgetCategoryField';
@@ -27,9 +28,15 @@ export function BudgetEditorScreen({ route, navigation }: ScreenProps<'BudgetEdi
   const applyEdit = usePlanEditor();
   const closeEditor = useCloseEditor(form);
   const [isDeleting, setIsDeleting] = useState(false);
+  const addCategory = useAddCategory();
+  // The default keeps a new household's Spending from being one "Uncategorised" slice.
+  const [usesNameAsCategory, setUsesNameAsCategory] = useState(!existing);
 
   function saveInput(budget: Budget) {
-    if (applyEdit(saveBudget(budget), { message: t('budgets.editor.saved') })) closeEditor();
+    const categoryId =
+      budget.categoryId ?? (usesNameAsCategory ? addCategory(budget.name) : undefined);
+    const edit = saveBudget({ ...budget, categoryId });
+    if (applyEdit(edit, { message: t('budgets.editor.saved') })) closeEditor();
   }
 
   function deleteBudget() {
@@ -57,7 +64,12 @@ export function BudgetEditorScreen({ route, navigation }: ScreenProps<'BudgetEdi
       <Card>
         <BudgetNameField form={form} />
         <MoneyField form={form} name="amount" label={t('common.amount')} />
-        <BudgetCategoryField form={form} isNew={!existing} />
+        <BudgetCategoryField
+          form={form}
+          isNew={!existing}
+          usesNameAsCategory={usesNameAsCategory}
+          onToggleNameAsCategory={() => setUsesNameAsCategory(!usesNameAsCategory)}
+        />
         <AccountField form={form} name="accountId" label={t('budgets.editor.account')} />
         <DateField
           form={form}

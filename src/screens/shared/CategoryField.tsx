@@ -7,10 +7,13 @@ import { useAppSelector } from '../../state/hooks';
 import { NewCategoryPanel } from './NewCategoryPanel';
 import { useCategoryLookup } from './useCategoryLookup';
 
-type CategoryFieldProps<Input> = Pick<FieldProps<Input>, 'form' | 'name' | 'hint'>;
+type CategoryFieldProps<Input> = Pick<FieldProps<Input>, 'form' | 'name' | 'hint'> & {
+  /** Replaces "Uncategorised" as the label of no category. */
+  emptyLabel?: string;
+};
 
 /** Picks a category id, or undefined for "Uncategorised", and can add a category. */
-export function CategoryField<Input>(props: CategoryFieldProps<Input>) {
+export function CategoryField<Input>({ emptyLabel, ...props }: CategoryFieldProps<Input>) {
   const { t } = useTranslation();
   const [isAdding, setIsAdding] = useState(false);
   const categories = useAppSelector((state) => state.plan.categories);
@@ -32,7 +35,7 @@ export function CategoryField<Input>(props: CategoryFieldProps<Input>) {
   }
   const options = [undefined, ...categories.map((category) => category.id)].map((value) => {
     const { name, color } = getCategory(value);
-    return { value, label: name, color };
+    return { value, label: value === undefined ? (emptyLabel ?? name) : name, color };
   });
   return (
     <PickerField

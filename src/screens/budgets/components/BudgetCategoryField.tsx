@@ -1,13 +1,12 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { useInputValue } from '../../../components/forms/useField';
-import { Chip } from '../../../components/ui/Chip';
+import { CheckRow } from '../../../components/ui/CheckRow';
 import { Notice } from '../../../components/ui/Notice';
+import { findCategoryByName } from '../../../domain/categoryNames';
 import { listOverlappingOutflows } from '../../../engine/budgets/overlap';
 import { useAppSelector } from '../../../state/hooks';
 import { selectPlan, selectToday } from '../../../state/selectors/planSelectors';
 import { CategoryField } from '../../shared/CategoryField';
-import { useAddCategory } from '../../shared/useAddCategory';
 import type { BudgetForm } from '../useBudgetForm';
 
 function OverlapNotice({ categoryId }: { categoryId: string }) {
@@ -24,25 +23,35 @@ function OverlapNotice({ categoryId }: { categoryId: string }) {
   );
 }
 
-/** Offers the category that has the budget's name, adding it if the plan has none. */
-function SameNameCategoryChip({ form }: { form: BudgetForm }) {
+interface BudgetCategoryFieldProps {
+  form: BudgetForm;
+  isNew: boolean;
+  /** Whether a budget without a category gets one of its own name when it is saved. */
+  usesNameAsCategory: boolean;
+  onToggleNameAsCategory(): void;
+}
+
+function NameAsCategoryRow(props: BudgetCategoryFieldProps) {
   const { t } = useTranslation();
-  const addCategory = useAddCategory();
-  const name = useInputValue(form, 'name');
+  const categories = useAppSelector((state) => state.plan.categories);
+  const name = useInputValue(props.form, 'name');
   if (name === undefined) return null;
+  const category = props.usesNameAsCategory && findCategoryByName(categories, name);
   return (
-    <View className="-my-2 flex-row">
-      <Chip
-        icon="pricetag-outline"
-        label={t('budgets.editor.useNameAsCategory', { name })}
-        onPress={() => form.setInput('categoryId', addCategory(name))}
+    <>
+      <CheckRow
+        title={t('budgets.editor.useNameAsCategory', { name })}
+        isChecked={props.usesNameAsCategory}
+        onPress={props.onToggleNameAsCategory}
       />
-    </View>
+      {category && <OverlapNotice categoryId={category.id} />}
+    </>
   );
 }
 
 /** A budget's category, with what choosing it entails. */
-export function BudgetCategoryField({ form, isNew }: { form: BudgetForm; isNew: boolean }) {
+export function BudgetCategoryField(props: BudgetCategoryFieldProps) {
+  const { form, isNew } = props;
   const { t } = useTranslation();
   const categoryId = useInputValue(form, 'categoryId');
   const isChanged = !isNew && categoryId !== form.initialInput.categoryId;
@@ -51,10 +60,11 @@ export function BudgetCategoryField({ form, isNew }: { form: BudgetForm; isNew: 
       <CategoryField
         form={form}
         name="categoryId"
+        emptyLabel={props.usesNameAsCategory ? t('budgets.editor.sameAsName') : undefined}
         hint={isChanged ? t('budgets.editor.spendsFollowCategory') : undefined}
       />
       {categoryId === undefined ? (
-        <SameNameCategoryChip form={form} />
+        <NameAsCategoryRow {...props} />
       ) : (
         <OverlapNotice categoryId={categoryId} />
       )}
