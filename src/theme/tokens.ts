@@ -129,3 +129,5 @@ export const MOTION_DURATION_MS = 220;
 
 /** The largest multiple of its size to which the system's text setting scales text. */
 export const MAX_FONT_SCALE = 2;
+/** For headers and controls, which are often pinned and must leave room for the content. */
+export const MAX_CONTROL_FONT_SCALE = 1.4;

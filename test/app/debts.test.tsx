@@ -5,7 +5,7 @@ import { fillFields, openTab, pressButton, renderApp } from './renderApp';
 test('a new debt gets a payoff plan that is stored as a scenario', async () => {
   const { store } = await renderApp({ plan: buildPlan() });
   await openTab('Debts');
-  await pressButton('Add a debt');
+  await pressButton('Add debt');
   await fillFields({
     Name: 'Van',
     'Amount owed': '600',

@@ -29,7 +29,7 @@ test('daily shares reach the Calendar, Day detail and all three lines', async ({
   await openMonth(app, '2027-01-08');
   await expect(getDayCell(app, '2027-01-08')).toHaveAccessibleName(/−£10\.00.*£980\.00/);
   await getDayCell(app, '2027-01-08').click();
-  await expect(app.getRow('Lunches, Daily share of budget, −£10.00')).toBeVisible();
+  await expect(app.getRow('Lunches, Budget share, −£10.00')).toBeVisible();
   await app.closeSheet();
   await expectBalances(app, '2027-01-10', ['920.00', '960.00', '980.00']);
 });
@@ -77,12 +77,23 @@ test('the editor says that a recurring outflow of the category also counts', asy
   await expect(app.getText('Veg box is already a recurring expense')).toBeVisible();
 });
 
-test('one tap gives a budget a category of its own name', async ({ app }) => {
+test('a new budget gets a category of its own name', async ({ app }) => {
   await openBudgets(app, buildPlan());
   await app.pressButton('Add budget');
-  await app.fillFields({ Name: 'Lunches' });
-  await app.pressButton('Categorise as Lunches');
+  await saveFields(app, { Name: 'Lunches', Amount: '70' });
+  await getBudgetCard(app, 'Lunches').click();
+  await app.pressButton('Edit budget');
   await expect(app.getButton('Category, Lunches')).toBeVisible();
+});
+
+test('a new budget can be left uncategorised', async ({ app }) => {
+  await openBudgets(app, buildPlan());
+  await app.pressButton('Add budget');
+  await app.fillFields({ Name: 'Lunches', Amount: '70' });
+  await app.getByRole('checkbox', 'Categorise as Lunches').click();
+  await app.pressButton('Save');
+  await app.pressButton('Settings');
+  await expect(app.getRow('Categories, 0')).toBeVisible();
 });
 
 test('a budget that has not started has no figures', async ({ app }) => {

@@ -39,7 +39,7 @@ test("a day's lines add up to its net, and lead to its closing balance", async (
     'Rent, −£200.00',
     'Pay, +£410.55',
     'Car loan, Debt payment, −£100.00',
-    'Groceries, Daily share of budget, −£10.00',
+    'Groceries, Budget share, −£10.00',
     'Net cashflow, +£100.55',
     'Closing balance, £1,020.55',
     'Worst case, £960.55',
@@ -97,7 +97,7 @@ test('many budget shares start as one total that expands', async ({ app }) => {
   const budgets = ['a', 'b', 'c', 'd', 'e'].map((id) => buildBudget({ id, amount: '310.00' }));
   await launchOnDay(app, TODAY_ISO, { budgets });
   await app.pressButton(/^5 budgets, .+, −£50.00$/);
-  await expect(app.getRow('Groceries, Daily share of budget, −£10.00')).toHaveCount(5);
+  await expect(app.getRow('Groceries, Budget share, −£10.00')).toHaveCount(5);
 });
 
 test('the sheet steps through the days from today on', async ({ app }) => {

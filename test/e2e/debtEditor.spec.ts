@@ -6,7 +6,7 @@ const OLDER_LOAN = buildDebt({ balanceDate: '2026-12-01' });
 
 test("a new mortgage asks whether today's payment has gone", async ({ app }) => {
   await openDebtsTab(app, {});
-  await app.pressButton('Add a debt');
+  await app.pressButton('Add debt');
   await app.selectOption('Mortgage');
   await expect(app.getText('Principal and interest only')).toBeVisible();
   await app.fillFields({
@@ -69,7 +69,7 @@ test('a new balance keeps an extra whose date has passed but which was not taken
 }) => {
   const extra = buildDebtEvent({ type: 'extra_payment', date: '2026-12-20', amount: '50.00' });
   await openDebtDetail(app, { debts: [OLDER_LOAN], debtEvents: [extra] });
-  await app.pressButton('Update the balance');
+  await app.pressButton('Update balance');
   await app.fillFields({ 'Amount owed': '880' });
   await app.pressButton('Save');
   await expect(app.getByRole('checkbox', /^Pay £50\.00 extra/)).not.toBeChecked();
@@ -93,7 +93,7 @@ test('deleting a debt returns to the tab, and can be undone', async ({ app }) =>
   await app.pressButton('Edit debt');
   await app.pressButton('Delete debt');
   await app.pressButton('Delete');
-  await expect(app.getText('No debts added')).toBeVisible();
+  await expect(app.getText('No debts yet')).toBeVisible();
   await app.pressButton('Undo');
   await expect(app.getRow('Total owed, £1,000.00')).toBeVisible();
 });

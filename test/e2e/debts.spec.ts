@@ -8,7 +8,7 @@ const FAMILY = importCsv(readFixture('cases/family.csv'));
 
 test('no interest accrues on an interest-free purchase before its end date', async ({ app }) => {
   await openDebtsTab(app, {});
-  await app.pressButton('Add a debt');
+  await app.pressButton('Add debt');
   await app.selectOption('Credit card');
   await app.fillFields({
     Name: 'Visa',

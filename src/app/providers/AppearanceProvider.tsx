@@ -1,7 +1,8 @@
 import { useEffect, type ReactNode } from 'react';
-import { StatusBar, useColorScheme } from 'react-native';
+import { StatusBar, useColorScheme, useWindowDimensions } from 'react-native';
 import { useServices } from '../../services/services';
 import { useAppSelector } from '../../state/hooks';
+import { isTextLarge, LargeTextContext } from '../../theme/largeText';
 import { ColorSchemeContext } from '../../theme/theme';
 import { ThemeScope } from '../../theme/ThemeScope';
 
@@ -14,7 +15,9 @@ export function AppearanceProvider({ children }: { children: ReactNode }) {
   return (
     <ColorSchemeContext value={scheme}>
       <StatusBar barStyle={scheme === 'dark' ? 'light-content' : 'dark-content'} />
-      <ThemeScope className="flex-1 bg-page">{children}</ThemeScope>
+      <LargeTextContext value={isTextLarge(useWindowDimensions())}>
+        <ThemeScope className="flex-1 bg-page">{children}</ThemeScope>
+      </LargeTextContext>
     </ColorSchemeContext>
   );
 }

@@ -1,5 +1,6 @@
 import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { MAX_CONTROL_FONT_SCALE } from '../../theme/tokens';
 import { useAnnouncement } from '../hooks/useAnnouncement';
 import { Text } from '../ui/Text';
 import type { FormFields } from './useEditorForm';
@@ -14,7 +15,12 @@ export function FormErrorSummary<Input>({ form }: { form: FormFields<Input> }) {
   if (firstMessage === undefined) return null;
   const isShownByField = errors.some(([field]) => form.mountedFields.has(field));
   return (
-    <Text size={13} tone="negative" className="text-center">
+    <Text
+      size={13}
+      tone="negative"
+      maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+      className="text-center"
+    >
       {isShownByField ? t('common.form.checkFields') : firstMessage}
     </Text>
   );

@@ -2,11 +2,9 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useServices } from '../../services/services';
-import { FIXED_COLORS, HEADER_GRADIENT } from '../../theme/tokens';
+import { FIXED_COLORS, HEADER_GRADIENT, MAX_CONTROL_FONT_SCALE } from '../../theme/tokens';
 import { IconButton, type IconButtonProps } from '../ui/IconButton';
 import { Text } from '../ui/Text';
-
-const MAX_HEADER_FONT_SCALE = 1.4;
 
 export interface GradientHeaderProps {
   title: string;
@@ -22,7 +20,7 @@ export function GradientHeader({ title, subtitle, action, onBack }: GradientHead
   const textProps = {
     tone: 'inverse',
     numberOfLines: 2,
-    maxFontSizeMultiplier: MAX_HEADER_FONT_SCALE,
+    maxFontSizeMultiplier: MAX_CONTROL_FONT_SCALE,
     className: 'text-center',
   } as const;
 

@@ -1,6 +1,8 @@
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Dimensions, Keyboard, Pressable, View } from 'react-native';
+import { useIsTextLarge } from '../../theme/largeText';
+import { MAX_CONTROL_FONT_SCALE, MAX_FONT_SCALE } from '../../theme/tokens';
 import { ColorDot } from '../ui/ColorDot';
 import { Icon, type IconName } from '../ui/Icon';
 import type { SingleChoiceProps } from '../ui/option';
@@ -30,6 +32,7 @@ export function Picker<Value>(props: PickerProps<Value>) {
   const anchorRef = useRef<View>(null);
   const [menuPosition, setMenuPosition] = useState<MenuPosition>();
   const isHidden = useAreOverlaysHidden();
+  const isTextLarge = useIsTextLarge();
   const selected = options.find((option) => option.value === value);
   const selectedLabel = selected?.label ?? t('common.form.choose');
   const isFilter = variant === 'filter' || variant === 'scenarioFilter';
@@ -83,16 +86,17 @@ export function Picker<Value>(props: PickerProps<Value>) {
         }))}
         onAccessibilityAction={(event) => entries[Number(event.nativeEvent.actionName)]?.onPress()}
         onPress={openMenu}
-        className={`flex-row items-center gap-2 rounded-control border px-3 active:opacity-70 ${VARIANT_CLASSES[variant]}`}
+        className={`flex-row items-center gap-1.5 rounded-control border px-3 active:opacity-70 ${VARIANT_CLASSES[variant]}`}
       >
-        {icon && <Icon name={icon} size={18} />}
+        {icon && !isTextLarge && <Icon name={icon} size={18} />}
         {selected?.color !== undefined && <ColorDot color={selected.color} />}
         <Text
           size={isFilter ? 14 : 16}
           weight={isFilter ? 'medium' : 'regular'}
           tone={selected ? 'primary' : 'secondary'}
           numberOfLines={isFilter ? 1 : 2}
-          className="flex-1"
+          maxFontSizeMultiplier={isFilter ? MAX_CONTROL_FONT_SCALE : MAX_FONT_SCALE}
+          className="min-w-0 flex-1"
         >
           {selectedLabel}
         </Text>

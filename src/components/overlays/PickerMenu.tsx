@@ -3,7 +3,7 @@ import { AppState, Pressable, StatusBar, StyleSheet } from 'react-native';
 import { Dropdown, type IDropdownRef } from 'react-native-element-dropdown';
 import { useThemeColors } from '../../theme/theme';
 import { ThemeScope } from '../../theme/ThemeScope';
-import { RADII, SHADOWS } from '../../theme/tokens';
+import { MAX_CONTROL_FONT_SCALE, RADII, SHADOWS } from '../../theme/tokens';
 import { ColorDot } from '../ui/ColorDot';
 import { Icon } from '../ui/Icon';
 import type { Option } from '../ui/option';
@@ -43,7 +43,8 @@ function MenuRow({ entry }: { entry: MenuEntry }) {
           weight={isSelected === false ? 'regular' : 'medium'}
           tone={isAction ? 'positive' : 'primary'}
           numberOfLines={3}
-          className="flex-1"
+          maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+          className="min-w-0 flex-1"
         >
           {label}
         </Text>

@@ -5,7 +5,12 @@ import BottomSheet from 'react-native-raw-bottom-sheet';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useThemeColors } from '../../theme/theme';
 import { ThemeScope } from '../../theme/ThemeScope';
-import { FIXED_COLORS, MOTION_DURATION_MS, RADII } from '../../theme/tokens';
+import {
+  FIXED_COLORS,
+  MAX_CONTROL_FONT_SCALE,
+  MOTION_DURATION_MS,
+  RADII,
+} from '../../theme/tokens';
 import { useLatest } from '../hooks/useLatest';
 import { IconButton } from '../ui/IconButton';
 import { Text } from '../ui/Text';
@@ -13,6 +18,7 @@ import { useIsPresented } from './OverlayProvider';
 
 const DRAG_HANDLE_HEIGHT = 25;
 const MIN_TOP_GAP = 32;
+const HEADER_TEXT_PROPS = { numberOfLines: 2, maxFontSizeMultiplier: MAX_CONTROL_FONT_SCALE };
 
 export interface SheetProps {
   title: string;
@@ -77,11 +83,11 @@ function PresentedSheet({ title, subtitle, onClose, headerActions, footer, child
           onLayout={(event) => setHeaderHeight(event.nativeEvent.layout.height)}
         >
           <View className="flex-1">
-            <Text role="heading" size={18} weight="bold" numberOfLines={2}>
+            <Text role="heading" size={18} weight="bold" {...HEADER_TEXT_PROPS}>
               {title}
             </Text>
             {subtitle !== undefined && (
-              <Text size={13} tone="secondary" numberOfLines={2}>
+              <Text size={13} tone="secondary" {...HEADER_TEXT_PROPS}>
                 {subtitle}
               </Text>
             )}

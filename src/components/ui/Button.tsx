@@ -1,4 +1,5 @@
 import { Pressable } from 'react-native';
+import { MAX_CONTROL_FONT_SCALE } from '../../theme/tokens';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 
@@ -31,10 +32,15 @@ export function Button(props: ButtonProps) {
       aria-label={props.accessibilityLabel ?? label}
       disabled={isDisabled}
       onPress={() => onPress()}
-      className={`min-w-11 flex-row items-center justify-center gap-2 rounded-control py-2 active:opacity-70 ${variantClass} ${isDisabled ? 'opacity-40' : ''} ${className}`}
+      className={`min-w-11 max-w-full flex-row items-center justify-center gap-2 rounded-control py-2 active:opacity-70 ${variantClass} ${isDisabled ? 'opacity-40' : ''} ${className}`}
     >
       {icon && <Icon name={icon} tone={tone} />}
-      <Text weight="medium" tone={tone} className="shrink text-center">
+      <Text
+        weight="medium"
+        tone={tone}
+        maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+        className="shrink text-center"
+      >
         {label}
       </Text>
     </Pressable>

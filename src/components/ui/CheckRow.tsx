@@ -1,18 +1,14 @@
-import { Pressable, View } from 'react-native';
+import { Pressable } from 'react-native';
 import { Icon } from './Icon';
+import { RowBody, type RowBodyProps } from './RowBody';
 import { joinLabelParts } from './RowContainer';
-import { Text, type TextTone } from './Text';
 
 const ICONS = {
   checkbox: { checked: 'checkbox', unchecked: 'square-outline' },
   radio: { checked: 'radio-button-on', unchecked: 'radio-button-off' },
 } as const;
 
-interface CheckRowProps {
-  title: string;
-  subtitle?: string;
-  value?: string;
-  valueTone?: TextTone;
+interface CheckRowProps extends Pick<RowBodyProps, 'title' | 'subtitle' | 'value' | 'valueTone'> {
   role?: keyof typeof ICONS;
   isChecked: boolean;
   isDisabled?: boolean;
@@ -35,19 +31,7 @@ export function CheckRow(props: CheckRowProps) {
         size={24}
         tone={isChecked ? 'positive' : 'secondary'}
       />
-      <View className="flex-1">
-        <Text numberOfLines={3}>{title}</Text>
-        {subtitle !== undefined && (
-          <Text size={13} tone="secondary">
-            {subtitle}
-          </Text>
-        )}
-      </View>
-      {value !== undefined && (
-        <Text weight="medium" tone={valueTone} className="max-w-[45%] text-right">
-          {value}
-        </Text>
-      )}
+      <RowBody isSubdued title={title} subtitle={subtitle} value={value} valueTone={valueTone} />
     </Pressable>
   );
 }

@@ -1,4 +1,5 @@
 import { Pressable, View } from 'react-native';
+import { MAX_CONTROL_FONT_SCALE } from '../../theme/tokens';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 
@@ -27,7 +28,7 @@ export function Chip(props: ChipProps) {
       className={`min-h-11 max-w-full justify-center py-1 active:opacity-70 ${isStretched ? 'flex-1 px-0.5' : 'min-w-11'}`}
     >
       <View
-        className={`min-h-8 flex-row items-center justify-center gap-1 rounded-full border ${colorClass} ${isStretched ? '' : 'px-3'}`}
+        className={`min-h-8 flex-row items-center justify-center gap-1 rounded-full border ${colorClass} ${isStretched ? 'px-1' : 'px-3'}`}
       >
         {icon && <Icon name={icon} size={16} tone={tone} />}
         <Text
@@ -36,6 +37,7 @@ export function Chip(props: ChipProps) {
           tone={tone}
           numberOfLines={1}
           adjustsFontSizeToFit={isStretched}
+          maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
           className="shrink"
         >
           {label}

@@ -2,6 +2,9 @@ import { Pressable } from 'react-native';
 import { IconCircle, type IconCircleProps } from './IconCircle';
 import { Text } from './Text';
 
+/** The largest scale at which five labels fit across the narrowest phone. */
+const MAX_LABEL_FONT_SCALE = 1.2;
+
 export interface QuickActionProps extends Omit<IconCircleProps, 'size'> {
   label: string;
   /** Replaces `label` for screen readers where it needs more context. */
@@ -23,7 +26,7 @@ export function QuickAction({ label, accessibilityLabel, onPress, ...circle }: Q
         size={12}
         weight="medium"
         numberOfLines={2}
-        maxFontSizeMultiplier={1.4}
+        maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
         className="text-center"
       >
         {label}

@@ -1,4 +1,5 @@
 import { Pressable, View } from 'react-native';
+import { MAX_CONTROL_FONT_SCALE } from '../../theme/tokens';
 import { Icon } from './Icon';
 import type { SingleChoiceProps } from './option';
 import { Text } from './Text';
@@ -24,7 +25,12 @@ export function SegmentedControl<Value>(props: SingleChoiceProps<Value>) {
             className={`min-h-11 grow flex-row items-center justify-center gap-1 rounded-control px-2 active:opacity-70 ${isSelected ? 'bg-brand-fill' : ''}`}
           >
             {option.icon && <Icon name={option.icon} size={16} tone={tone} />}
-            <Text size={14} weight="medium" tone={tone}>
+            <Text
+              size={14}
+              weight="medium"
+              tone={tone}
+              maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+            >
               {option.label}
             </Text>
           </Pressable>

@@ -1,4 +1,5 @@
 import { View } from 'react-native';
+import { useIsTextLarge } from '../../theme/largeText';
 import { Icon, type IconName } from './Icon';
 import { RowContainer } from './RowContainer';
 import { Text, type TextTone } from './Text';
@@ -19,6 +20,17 @@ export function ValueRow(props: ValueRowProps) {
   const { title, subtitle, value, valueTone, icon, onPress, isDestructive } = props;
   const size = onPress ? 16 : 14;
   const titleTone = onPress ? 'primary' : 'secondary';
+  const isStacked = useIsTextLarge();
+  const valueText = value !== undefined && (
+    <Text
+      size={size}
+      weight={onPress ? 'regular' : 'medium'}
+      tone={valueTone ?? (onPress ? 'secondary' : 'primary')}
+      className={isStacked ? '' : 'max-w-[55%] text-right'}
+    >
+      {value}
+    </Text>
+  );
   return (
     <RowContainer
       labelParts={[title, subtitle, value]}
@@ -35,17 +47,9 @@ export function ValueRow(props: ValueRowProps) {
             {subtitle}
           </Text>
         )}
+        {isStacked && valueText}
       </View>
-      {value !== undefined && (
-        <Text
-          size={size}
-          weight={onPress ? 'regular' : 'medium'}
-          tone={valueTone ?? (onPress ? 'secondary' : 'primary')}
-          className="max-w-[55%] text-right"
-        >
-          {value}
-        </Text>
-      )}
+      {!isStacked && valueText}
       {onPress && <Icon name="chevron-forward" size={18} />}
     </RowContainer>
   );

@@ -5,7 +5,7 @@ export const posting = {
   spend: 'Spend',
   loggedSpend: 'Logged spend',
   debtPayment: 'Debt payment',
-  budgetShare: 'Daily share of budget',
+  budgetShare: 'Budget share',
   interestCharged: 'Overdraft interest',
   creditInterestCharged: 'Interest charged',
   interestEarned: 'Interest earned',

@@ -27,6 +27,7 @@ it.each([
 });
 
 it.each([
+  [undefined, 'Log a spend first'],
   ['99.00', '£3.00 under'],
   ['100.00', 'On budget'],
   ['150.00', '+£150.00 over'],

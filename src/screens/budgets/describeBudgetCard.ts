@@ -1,6 +1,6 @@
 import type { TFunction } from 'i18next';
 import { getBalanceTone } from '../../components/ui/amountTones';
-import type { FigureProps } from '../../components/ui/Figure';
+import type { Figure } from '../../components/ui/FigureRow';
 import type { ProgressBarProps } from '../../components/ui/ProgressBar';
 import type { Budget } from '../../domain/records';
 import type { BudgetCard } from '../../engine/budgets/cards';
@@ -12,10 +12,10 @@ import { getBudgetStatus, getProgressTone, isEarlyInPeriod, STATUS_TONES } from 
 export interface BudgetCardDescription {
   status: string;
   statusTone: Tone;
-  totals: FigureProps[];
+  totals: Figure[];
   progress: ProgressBarProps;
   /** The allowance and the projection. Empty for a period that has ended. */
-  outlook: FigureProps[];
+  outlook: Figure[];
   caveat?: string;
 }
 
@@ -26,20 +26,23 @@ function describeProjectedOver(t: TFunction, amount: number): string {
     : t('budgets.projection.over', { amount });
 }
 
-function describeOutlook(t: TFunction, { formatMoney }: Format, card: BudgetCard): FigureProps[] {
+function describeOutlook(t: TFunction, { formatMoney }: Format, card: BudgetCard): Figure[] {
+  // With no spend to extrapolate from, a projection of zero would promise the whole budget back.
+  const projection =
+    card.projected === 0
+      ? { value: t('budgets.projection.unknown'), caption: t('budgets.projection.needsSpend') }
+      : {
+          value: formatMoney(card.projected),
+          caption: describeProjectedOver(t, card.projectedOver),
+          captionTone: card.projectedOver > 0 ? STATUS_TONES[getBudgetStatus(card)] : undefined,
+        };
   return [
     {
       label: t('budgets.figures.allowance'),
       value: formatMoney(card.allowance),
       caption: t('budgets.daysLeft', { count: card.remainingDayCount }),
     },
-    {
-      label: t('budgets.figures.projected'),
-      value: formatMoney(card.projected),
-      caption: describeProjectedOver(t, card.projectedOver),
-      captionTone: card.projectedOver <= 0 ? 'secondary' : STATUS_TONES[getBudgetStatus(card)],
-      align: 'end',
-    },
+    { label: t('budgets.figures.projected'), align: 'end', ...projection },
   ];
 }
 

@@ -18,7 +18,7 @@ import { AccountFields, MissingAccountNotice } from './editor/AccountFields';
 import { AmountField } from './editor/AmountField';
 import { AmountScopeSheet } from './editor/AmountScopeSheet';
 import { ChangesCard } from './editor/ChangesCard';
-import { ItemActions } from './editor/ItemActions';
+import { ItemActions, type ItemOverlay } from './editor/ItemActions';
 import { LivePreview } from './editor/LivePreview';
 import { MoreOptionsCard } from './editor/MoreOptionsCard';
 import { NameField } from './editor/NameField';
@@ -35,6 +35,7 @@ export function ItemEditorScreen({ navigation, route }: ScreenProps<'ItemEditor'
   const scopeName = useScenarioName(useInputValue(form, 'scenarioId')) ?? t('common.baseline');
   const applyEdit = usePlanEditor();
   const closeEditor = useCloseEditor(form);
+  const [overlay, setOverlay] = useState<ItemOverlay>();
   const [repricedDraft, setRepricedDraft] = useState<ItemDraft>();
   // The essentials paint first, and the cards below them in the next render.
   const showsLowerCards = useDeferredValue(true, false);
@@ -70,6 +71,13 @@ export function ItemEditorScreen({ navigation, route }: ScreenProps<'ItemEditor'
     <EditorScreen
       title={t(existing ? 'items.editor.editTitle' : 'items.editor.newTitle')}
       subtitle={hasScenarios ? scopeName : undefined}
+      action={
+        existing && {
+          icon: 'trash-outline',
+          label: t('items.delete.action'),
+          onPress: () => setOverlay('delete'),
+        }
+      }
       form={form}
       onSave={submitDraft}
       secondaryAction={existing ? undefined : addAnother}
@@ -97,7 +105,15 @@ export function ItemEditorScreen({ navigation, route }: ScreenProps<'ItemEditor'
           <LivePreview form={form} />
           <MoreOptionsCard form={form} />
           <ChangesCard form={form} />
-          {existing && <ItemActions form={form} item={existing} onSave={submitDraft} />}
+          {existing && (
+            <ItemActions
+              form={form}
+              item={existing}
+              overlay={overlay}
+              onOverlayChange={setOverlay}
+              onSave={submitDraft}
+            />
+          )}
         </>
       )}
       {existing && repricedDraft && (

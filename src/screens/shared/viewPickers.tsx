@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { TileGrid } from '../../components/layout/TileGrid';
+import { View } from 'react-native';
 import { Picker } from '../../components/overlays/Picker';
 import { useAppDispatch, useAppSelector } from '../../state/hooks';
 import { selectViewedAccount, selectViewedScenario } from '../../state/selectors/viewSelectors';
@@ -45,12 +45,16 @@ export function ViewedScenarioPicker() {
   );
 }
 
-/** The account and scenario pickers, side by side. */
+/** The account and scenario pickers. They are pinned, so they share one row at any text size. */
 export function ViewPickers() {
   return (
-    <TileGrid>
-      <ViewedAccountPicker />
-      <ViewedScenarioPicker />
-    </TileGrid>
+    <View className="flex-row gap-3">
+      <View className="flex-1">
+        <ViewedAccountPicker />
+      </View>
+      <View className="flex-1">
+        <ViewedScenarioPicker />
+      </View>
+    </View>
   );
 }

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { getBalanceTone, getCashflowTone } from '../../../components/ui/amountTones';
 import { Card } from '../../../components/ui/Card';
-import { Figure } from '../../../components/ui/Figure';
+import { FigureRow } from '../../../components/ui/FigureRow';
 import { getMonthRange } from '../../../domain/day';
 import { summariseRange } from '../../../engine/viewSummary';
 import { useFormat } from '../../../i18n/format';
@@ -19,23 +19,27 @@ export function MonthSummary({ monthIndex }: { monthIndex: number }) {
   const { net, lowestBalance, closingBalance } = summary;
   const hasPastDays = month.first < view.projection.today;
   return (
-    <Card className="flex-row gap-1 p-4">
-      <Figure
-        label={t(hasPastDays ? 'calendar.summary.remainingNet' : 'calendar.summary.net')}
-        value={formatSignedMoney(net)}
-        tone={getCashflowTone(net)}
-      />
-      <Figure
-        align="center"
-        label={t('calendar.summary.lowest')}
-        value={formatMoney(lowestBalance)}
-        tone={getBalanceTone(lowestBalance)}
-      />
-      <Figure
-        align="end"
-        label={t('calendar.summary.closing')}
-        value={formatMoney(closingBalance)}
-        tone={getBalanceTone(closingBalance)}
+    <Card>
+      <FigureRow
+        figures={[
+          {
+            label: t(hasPastDays ? 'calendar.summary.remainingNet' : 'calendar.summary.net'),
+            value: formatSignedMoney(net),
+            tone: getCashflowTone(net),
+          },
+          {
+            align: 'center',
+            label: t('calendar.summary.lowest'),
+            value: formatMoney(lowestBalance),
+            tone: getBalanceTone(lowestBalance),
+          },
+          {
+            align: 'end',
+            label: t('calendar.summary.closing'),
+            value: formatMoney(closingBalance),
+            tone: getBalanceTone(closingBalance),
+          },
+        ]}
       />
     </Card>
   );

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { getBalanceTone } from '../../../components/ui/amountTones';
-import { Figure } from '../../../components/ui/Figure';
+import { FigureRow } from '../../../components/ui/FigureRow';
 import type { Money } from '../../../domain/money';
 import type { Lines } from '../../../engine/series';
 import { useFormat } from '../../../i18n/format';
@@ -15,16 +15,13 @@ export function ClosingBalances({ balances }: { balances: Lines<Money> }) {
   return (
     <View className="gap-2 rounded-card bg-inset px-4 py-3">
       <HeadlineBalance label={t('dayDetail.closingBalance')} balance={balances.expected} />
-      <View className="flex-row gap-3">
-        {RANGE_LINES.map((line) => (
-          <Figure
-            key={line}
-            label={t(`forecast.lines.${line}`)}
-            value={formatMoney(balances[line])}
-            tone={getBalanceTone(balances[line])}
-          />
-        ))}
-      </View>
+      <FigureRow
+        figures={RANGE_LINES.map((line) => ({
+          label: t(`forecast.lines.${line}`),
+          value: formatMoney(balances[line]),
+          tone: getBalanceTone(balances[line]),
+        }))}
+      />
     </View>
   );
 }

@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { ChartData } from '../../../components/charts/chartData';
 import { LineChart } from '../../../components/charts/LineChart';
-import { Button } from '../../../components/ui/Button';
 import { Card } from '../../../components/ui/Card';
+import { Chip } from '../../../components/ui/Chip';
 import { getAmountOwed } from '../../../engine/debtInsights/balances';
 import { getFinalPayoffDate } from '../../../engine/debtInsights/longRun';
 import { getLongRunPayoff } from '../../../state/selectors/debtSelectors';
@@ -45,13 +45,12 @@ export function DebtOverview(view: DebtViewProps) {
     <View className="gap-3">
       {projection.plan.scenarios.length > 0 && <ViewedScenarioPicker />}
       <Card>
-        <View className="flex-row items-start">
+        <View className="flex-row items-center gap-2">
           <HeadlineBalance label={t(labelKey, { date: start })} balance={amount} />
-          <Button
-            variant="text"
-            className="-mr-2 -mt-3"
-            label={t('debts.detail.updateBalance')}
-            accessibilityLabel={t('debts.detail.updateBalanceLabel')}
+          <Chip
+            icon="refresh-outline"
+            label={t('checkIn.updateShort')}
+            accessibilityLabel={t('checkIn.update')}
             onPress={() =>
               navigation.navigate('DebtEditor', { debtId: debt.id, isNewBalance: true })
             }

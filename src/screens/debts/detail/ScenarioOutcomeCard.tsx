@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Figure } from '../../../components/ui/Figure';
+import { FigureRow } from '../../../components/ui/FigureRow';
 import { PressableCard } from '../../../components/ui/PressableCard';
 import { joinLabelParts } from '../../../components/ui/RowContainer';
 import { Text } from '../../../components/ui/Text';
@@ -80,11 +80,7 @@ export function ScenarioOutcomeCard({
         )}
       </View>
       <StatusLine {...status} />
-      <View className="flex-row gap-2">
-        {figures.map((figure) => (
-          <Figure key={figure.label} {...figure} />
-        ))}
-      </View>
+      <FigureRow figures={figures} />
     </PressableCard>
   );
 }

@@ -3,11 +3,10 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { MiniChart } from '../../../components/charts/MiniChart';
-import { FittedText } from '../../../components/ui/FittedText';
 import { IconCircle } from '../../../components/ui/IconCircle';
 import { PressableCard } from '../../../components/ui/PressableCard';
+import { RowBody } from '../../../components/ui/RowBody';
 import { joinLabelParts } from '../../../components/ui/RowContainer';
-import { Text } from '../../../components/ui/Text';
 import { getAmountOwed } from '../../../engine/debtInsights/balances';
 import { listDebtWarnings } from '../../../engine/debtInsights/warnings';
 import { useFormat } from '../../../i18n/format';
@@ -47,24 +46,7 @@ export const DebtCard = memo(function DebtCard({ projection, debtProjection }: D
     >
       <View className="flex-row items-center gap-3">
         <IconCircle {...style} />
-        <View className="flex-1">
-          <Text weight="medium" numberOfLines={4}>
-            {debt.name}
-          </Text>
-          <Text size={13} tone="secondary">
-            {terms}
-          </Text>
-        </View>
-        <View className="max-w-[45%] items-end">
-          <FittedText capacity={11} size={18} weight="bold">
-            {owed}
-          </FittedText>
-          {asOf !== undefined && (
-            <Text size={12} tone="secondary">
-              {asOf}
-            </Text>
-          )}
-        </View>
+        <RowBody title={debt.name} subtitle={terms} value={owed} valueCaption={asOf} />
       </View>
       <View className="flex-row items-center gap-2">
         <View className="flex-1">

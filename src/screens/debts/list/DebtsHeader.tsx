@@ -3,7 +3,7 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Card } from '../../../components/ui/Card';
-import { Figure } from '../../../components/ui/Figure';
+import { FigureRow } from '../../../components/ui/FigureRow';
 import { ListRow } from '../../../components/ui/ListRow';
 import { sumAmountsOwed, sumPaymentsWithinMonth } from '../../../engine/debtInsights/balances';
 import { listPayoffCandidates } from '../../../engine/payoffPlan/participants';
@@ -24,19 +24,21 @@ export const DebtsHeader = memo(function DebtsHeader({ projection }: { projectio
 
   return (
     <View className="mb-1 gap-3">
-      <ViewedScenarioPicker />
+      {projection.plan.scenarios.length > 0 && <ViewedScenarioPicker />}
       <Card>
         <HeadlineBalance label={t('debts.totalOwed')} balance={sumAmountsOwed(debts, today)} />
-        <View className="flex-row gap-3">
-          <Figure
-            label={t('debts.nextPayments')}
-            value={formatMoney(sumPaymentsWithinMonth(debts, today))}
-          />
-          <Figure
-            label={t('debts.debtFree')}
-            value={debtFreeDate === today ? t('debts.alreadyFree') : formatDebtFree(debtFreeDate)}
-          />
-        </View>
+        <FigureRow
+          figures={[
+            {
+              label: t('debts.nextPayments'),
+              value: formatMoney(sumPaymentsWithinMonth(debts, today)),
+            },
+            {
+              label: t('debts.debtFree'),
+              value: debtFreeDate === today ? t('debts.alreadyFree') : formatDebtFree(debtFreeDate),
+            },
+          ]}
+        />
         {listPayoffCandidates(projection).length > 0 && (
           <View className="-mb-1 border-t border-border pt-2">
             <ListRow

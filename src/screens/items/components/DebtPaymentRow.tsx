@@ -12,8 +12,8 @@ export const DebtPaymentRow = memo(function DebtPaymentRow(props: DebtPaymentEnt
   const navigation = useNavigation();
   return (
     <ListRow
-      icon="lock-closed-outline"
-      tone="warning"
+      icon="card-outline"
+      tone="negative"
       title={record.name}
       subtitle={t('items.list.debtPayment')}
       value={useFormat().formatMoney(-amount)}

@@ -1,10 +1,9 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCloseEditor } from '../../../components/forms/EditorScreen';
 import { DeleteDialog } from '../../../components/overlays/DeleteDialog';
 import { Card } from '../../../components/ui/Card';
-import { QuickAction } from '../../../components/ui/QuickAction';
+import { ValueRow } from '../../../components/ui/ValueRow';
 import type { Day } from '../../../domain/day';
 import { deleteRecords } from '../../../domain/edits/deleteRecords';
 import type { Item } from '../../../domain/records';
@@ -15,21 +14,24 @@ import { usePlanEditor } from '../../shared/usePlanEditor';
 import { EndSheet } from './EndSheet';
 import type { ItemForm } from './useItemForm';
 
+export type ItemOverlay = 'end' | 'delete' | undefined;
+
 interface ItemActionsProps {
   form: ItemForm;
   item: Item;
+  overlay: ItemOverlay;
+  onOverlayChange(overlay: ItemOverlay): void;
   onSave(draft: ItemDraft): void;
 }
 
 /** Duplicate, End and Delete, for a saved item. */
-export function ItemActions({ form, item, onSave }: ItemActionsProps) {
+export function ItemActions({ form, item, overlay, onOverlayChange, onSave }: ItemActionsProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const applyEdit = usePlanEditor();
   const closeEditor = useCloseEditor(form);
   const today = useAppSelector(selectToday);
-  const [overlay, setOverlay] = useState<'end' | 'delete'>();
-  const closeOverlay = () => setOverlay(undefined);
+  const closeOverlay = () => onOverlayChange(undefined);
   const canEnd = item.scheduleUnit !== undefined && (item.end ?? Infinity) > today;
   const baselineMessage = canEnd ? 'items.delete.repeating' : 'items.delete.other';
 
@@ -52,26 +54,20 @@ export function ItemActions({ form, item, onSave }: ItemActionsProps) {
   }
 
   return (
-    <Card className="flex-row p-4">
-      <QuickAction
-        icon="copy-outline"
-        tone="transfer"
-        label={t('common.duplicate')}
-        onPress={openCopy}
-      />
+    <Card className="gap-1 px-4 py-2">
+      <ValueRow icon="copy-outline" title={t('common.duplicate')} onPress={openCopy} />
       {canEnd && (
-        <QuickAction
+        <ValueRow
           icon="stop-circle-outline"
-          tone="warning"
-          label={t('items.end.action')}
-          onPress={() => setOverlay('end')}
+          title={t('items.end.action')}
+          onPress={() => onOverlayChange('end')}
         />
       )}
-      <QuickAction
+      <ValueRow
+        isDestructive
         icon="trash-outline"
-        tone="negative"
-        label={t('common.delete')}
-        onPress={() => setOverlay('delete')}
+        title={t('common.delete')}
+        onPress={() => onOverlayChange('delete')}
       />
       {overlay === 'end' && <EndSheet item={item} onEnd={endItem} onClose={closeOverlay} />}
       {overlay === 'delete' && (

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { ColorDot } from '../../../components/ui/ColorDot';
-import { FittedText } from '../../../components/ui/FittedText';
 import { Icon } from '../../../components/ui/Icon';
+import { RowBody } from '../../../components/ui/RowBody';
 import { RowContainer } from '../../../components/ui/RowContainer';
 import { Text } from '../../../components/ui/Text';
 import type { CategorySpending } from '../../../engine/spending';
@@ -22,12 +22,7 @@ export function LegendRow({ category, onPress }: { category: CategorySpending; o
       style={SHADOWS.card}
     >
       <ColorDot color={color} />
-      <Text weight="medium" numberOfLines={3} className="ml-1 flex-1">
-        {name}
-      </Text>
-      <FittedText capacity={11} weight="bold" className="max-w-[40%]">
-        {total}
-      </FittedText>
+      <RowBody title={name} value={total} />
       <Text size={13} tone="secondary" className="min-w-8 text-right">
         {percent}
       </Text>
