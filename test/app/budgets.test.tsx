@@ -15,6 +15,7 @@ test('a spend logged in a new budget is written to the store', async () => {
     {
       id: expect.any(String),
       budgetId: store.data.budgets[0].id,
+      categoryId: store.data.categories[0].id,
       accountId: 'account',
       amount: 1250,
       date: TODAY,

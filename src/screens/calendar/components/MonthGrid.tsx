@@ -12,6 +12,7 @@ import { useFormat } from '../../../i18n/format';
 import { useAppSelector } from '../../../state/hooks';
 import { selectForecastView } from '../../../state/selectors/forecastSelectors';
 import { CalendarKey } from './CalendarKey';
+import { MAX_CONTROL_FONT_SCALE } from '../../../theme/tokens';
 import { BlankCell, DayCell } from './DayCell';
 
 /** Returns undefined for a day that has no balance. */
@@ -41,6 +42,7 @@ const WeekdayHeader = memo(function WeekdayHeader() {
           tone="secondary"
           numberOfLines={1}
           adjustsFontSizeToFit
+          maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
           className="flex-1 text-center"
         >
           {formatShortWeekday(weekStart + offset)}

@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { TileGrid } from '../../../components/layout/TileGrid';
 import { Picker } from '../../../components/overlays/Picker';
 import { Chip } from '../../../components/ui/Chip';
 import { Text } from '../../../components/ui/Text';
@@ -37,20 +36,22 @@ export function ComparedScenarioPicker() {
   const comparison = useAppSelector(selectComparison);
   if (!comparison) return null;
   return (
-    <TileGrid>
-      <View aria-hidden className="grow justify-center">
+    <View className="flex-row items-center gap-3">
+      <View aria-hidden className="flex-1">
         <Text size={14} weight="medium" tone="secondary" className="text-right">
           {t('compare.picker')}
         </Text>
       </View>
-      <Picker
-        label={t('compare.picker')}
-        variant="scenarioFilter"
-        icon="git-compare-outline"
-        options={options.filter(({ value }) => value !== comparison.viewed.scenario?.id)}
-        value={comparison.compared.scenario?.id}
-        onChange={(comparedScenarioId) => dispatch(viewChanged({ comparedScenarioId }))}
-      />
-    </TileGrid>
+      <View className="flex-1">
+        <Picker
+          label={t('compare.picker')}
+          variant="scenarioFilter"
+          icon="git-compare-outline"
+          options={options.filter(({ value }) => value !== comparison.viewed.scenario?.id)}
+          value={comparison.compared.scenario?.id}
+          onChange={(comparedScenarioId) => dispatch(viewChanged({ comparedScenarioId }))}
+        />
+      </View>
+    </View>
   );
 }
