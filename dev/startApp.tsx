@@ -1,5 +1,6 @@
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import { createRoot } from 'react-dom/client';
+import { enableScreens } from 'react-native-screens';
 import { systemClock } from '../device/clock';
 import { createDeviceStore } from '../device/store/deviceStore';
 import { App } from '../src/app/App';
@@ -14,6 +15,8 @@ import { browserFiles } from './standIns/files';
 import { Gradient } from './standIns/Gradient';
 
 export async function startApp(): Promise<void> {
+  // Detaches inactive tabs, which phones do by default.
+  enableScreens();
   const query = new URLSearchParams(location.search);
   const storageName = ['tideline', ...['demo', 'lock'].filter((flag) => query.has(flag))].join('-');
   const services: Services = {

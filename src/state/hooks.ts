@@ -8,7 +8,7 @@ import {
 import type { RootState } from './rootReducer';
 import type { AppStore } from './store';
 
-/** The state that components render. It is paused for a hidden screen; the store itself never is. */
+/** The state that components render. Under a `StateMirror`, it can lag behind the store. */
 export const RenderedStateContext = createContext<ReactReduxContextValue | null>(null);
 
 export const useAppDispatch = useDispatch.withTypes<AppStore['dispatch']>();

@@ -8,7 +8,7 @@ import { ForecastScreen } from '../../screens/forecast/ForecastScreen';
 import { ItemsScreen } from '../../screens/items/ItemsScreen';
 import type { TabRoutes } from '../../screens/routes';
 import { ADD_BUTTON_SIZE, AddButton } from './AddButton';
-import { renderScreenLayout } from './ScreenStateProvider';
+import { renderScreenLayout } from './screenLayout';
 import { TAB_BAR_HEIGHT, TabBar } from './TabBar';
 
 const ADD_BUTTON_GAP = 12;

@@ -21,7 +21,7 @@ import { SpendingScreen } from '../../screens/spending/SpendingScreen';
 import { ScenarioEditorScreen } from '../../screens/scenarios/ScenarioEditorScreen';
 import { ScenariosScreen } from '../../screens/scenarios/ScenariosScreen';
 import { MainTabs } from './MainTabs';
-import { renderScreenLayout } from './ScreenStateProvider';
+import { renderScreenLayout } from './screenLayout';
 import { useNavigationTheme } from './useNavigationTheme';
 
 const Stack = createNativeStackNavigator<StackRoutes>();

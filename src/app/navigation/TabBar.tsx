@@ -1,4 +1,5 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, Pressable, View } from 'react-native';
 import Animated, { useAnimatedStyle, withSpring, withTiming } from 'react-native-reanimated';
@@ -21,10 +22,10 @@ const TAB_ICONS: Record<keyof TabRoutes, IconName> = {
 interface TabButtonProps {
   name: keyof TabRoutes;
   isActive: boolean;
-  onPress(): void;
+  navigation: BottomTabBarProps['navigation'];
 }
 
-function TabButton({ name, isActive, onPress }: TabButtonProps) {
+const TabButton = memo(function TabButton({ name, isActive, navigation }: TabButtonProps) {
   const { t } = useTranslation();
   const label = t(`common.tabs.${name}`);
   const tone = isActive ? 'positive' : 'secondary';
@@ -40,7 +41,7 @@ function TabButton({ name, isActive, onPress }: TabButtonProps) {
       role={Platform.OS === 'ios' ? 'button' : 'tab'}
       aria-label={label}
       aria-selected={isActive}
-      onPress={onPress}
+      onPress={() => navigation.navigate(name)}
       className="flex-1 items-center justify-center gap-0.5 active:opacity-70"
     >
       <View className="h-8 w-14 items-center justify-center">
@@ -54,7 +55,7 @@ function TabButton({ name, isActive, onPress }: TabButtonProps) {
       </Text>
     </Pressable>
   );
-}
+});
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   return (
@@ -71,7 +72,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
           key={route.key}
           name={route.name as keyof TabRoutes}
           isActive={index === state.index}
-          onPress={() => navigation.navigate(route.name)}
+          navigation={navigation}
         />
       ))}
     </View>

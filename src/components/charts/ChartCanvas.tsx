@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { Canvas, DashPathEffect, Group, Line, Path, Rect } from '@shopify/react-native-skia';
 import { useThemeColors } from '../../theme/theme';
 import type { ChartData, ChartSeries } from './chartData';
@@ -45,7 +46,13 @@ function buildPaths({ series, band }: ChartData, { plot, pointsBySeries }: Chart
 }
 
 /** Draws the grid, the band and the lines. Text is native, so that it has every glyph. */
-export function ChartCanvas({ data, layout }: { data: ChartData; layout: ChartLayout }) {
+export const ChartCanvas = memo(function ChartCanvas({
+  data,
+  layout,
+}: {
+  data: ChartData;
+  layout: ChartLayout;
+}) {
   const colors = useThemeColors();
   const { plot, width, canvasHeight, valueTicks } = layout;
   const { dangerThreshold = -Infinity, referenceLines = [] } = data;
@@ -101,4 +108,4 @@ export function ChartCanvas({ data, layout }: { data: ChartData; layout: ChartLa
       {hasDangerZone && <Group clip={dangerZone}>{renderSeries(colors.negative)}</Group>}
     </Canvas>
   );
-}
+});

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { View } from 'react-native';
 import { useThemeColors } from '../../theme/theme';
 import { Text } from '../ui/Text';
@@ -21,7 +22,7 @@ const LABEL_PROPS = {
   numberOfLines: 1,
 } as const;
 
-export function AxisLabels({ layout }: { layout: ChartLayout }) {
+export const AxisLabels = memo(function AxisLabels({ layout }: { layout: ChartLayout }) {
   const { plot, valueTicks, dayTicks, labelHeight } = layout;
   return (
     <>
@@ -49,7 +50,7 @@ export function AxisLabels({ layout }: { layout: ChartLayout }) {
       ))}
     </>
   );
-}
+});
 
 export function LabelledMarker({ marker, layout }: { marker: ChartMarker; layout: ChartLayout }) {
   const { label, tone } = marker;

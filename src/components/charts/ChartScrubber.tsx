@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, {
@@ -54,7 +55,11 @@ interface ChartScrubberProps {
  * The touch layer of a chart. Scrubbing renders nothing: the crosshair moves on the UI thread,
  * and the JavaScript thread, which has the formatters, writes each day's texts to shared values.
  */
-export function ChartScrubber({ data, layout, onSelectDay }: ChartScrubberProps) {
+export const ChartScrubber = memo(function ChartScrubber({
+  data,
+  layout,
+  onSelectDay,
+}: ChartScrubberProps) {
   const { plot, width, height, canvasHeight, labelScale } = layout;
   const { formatMoney, formatFullDay, formatShortWeekday } = useFormat();
   const allSeries = listAllSeries(data);
@@ -119,4 +124,4 @@ export function ChartScrubber({ data, layout, onSelectDay }: ChartScrubberProps)
       </View>
     </GestureDetector>
   );
-}
+});

@@ -1,4 +1,4 @@
-import { memo, useLayoutEffect, useMemo, useRef } from 'react';
+import { memo, useDeferredValue, useLayoutEffect, useMemo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
@@ -52,6 +52,8 @@ function ChartPlot({ data, width, height, onSelectDay }: ChartPlotProps) {
     () => layOutChart(data, { width, height, labelScale }, format),
     [data, width, height, labelScale, format],
   );
+  // The touch layer is invisible until a scrub, so it does not delay the new plot.
+  const scrubberProps = { data: useDeferredValue(data), layout: useDeferredValue(layout) };
   return (
     <View aria-hidden>
       <Animated.View style={[{ position: 'absolute', width, height }, useFadeInStyle(data.range)]}>
@@ -59,7 +61,7 @@ function ChartPlot({ data, width, height, onSelectDay }: ChartPlotProps) {
         <AxisLabels layout={layout} />
         {data.marker && <LabelledMarker marker={data.marker} layout={layout} />}
       </Animated.View>
-      <ChartScrubber data={data} layout={layout} onSelectDay={onSelectDay} />
+      <ChartScrubber {...scrubberProps} onSelectDay={onSelectDay} />
     </View>
   );
 }

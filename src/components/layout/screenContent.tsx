@@ -33,7 +33,7 @@ export function ScreenList<Row>(props: FlatListProps<Row> & { ref?: Ref<FlatList
     <FlatList
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
-      initialNumToRender={10}
+      initialNumToRender={7}
       windowSize={5}
       contentContainerStyle={useContentStyle(8)}
       {...props}

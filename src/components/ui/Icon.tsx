@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { Ionicons, type IoniconsIconName } from '@react-native-vector-icons/ionicons/static';
 import { useThemeColors } from '../../theme/theme';
 import { FIXED_COLORS, type ThemeColors } from '../../theme/tokens';
@@ -19,9 +20,9 @@ function getToneColor(colors: ThemeColors, tone: TextTone): string {
 }
 
 /** A decorative icon: the control or text beside it carries the label. */
-export function Icon({ name, size = 20, tone = 'secondary', color }: IconProps) {
+export const Icon = memo(function Icon({ name, size = 20, tone = 'secondary', color }: IconProps) {
   const colors = useThemeColors();
   return (
     <Ionicons name={name} size={size} color={color ?? getToneColor(colors, tone)} aria-hidden />
   );
-}
+});

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { View } from 'react-native';
 import { useThemeColors } from '../../theme/theme';
 import type { Tone } from '../../theme/tokens';
@@ -13,7 +14,12 @@ export interface IconCircleProps {
   size?: number;
 }
 
-export function IconCircle({ icon, tone = 'positive', color, size = 44 }: IconCircleProps) {
+export const IconCircle = memo(function IconCircle({
+  icon,
+  tone = 'positive',
+  color,
+  size = 44,
+}: IconCircleProps) {
   const colors = useThemeColors();
   const backgroundColor = color ? color + TINT_ALPHA_HEX : colors[`${tone}-tint`];
   return (
@@ -24,4 +30,4 @@ export function IconCircle({ icon, tone = 'positive', color, size = 44 }: IconCi
       <Icon name={icon} size={Math.round(size / 2)} tone={tone} color={color} />
     </View>
   );
-}
+});

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 import { MAX_FONT_SCALE } from '../../theme/tokens';
 
@@ -45,7 +46,7 @@ function joinSignsToAmounts(text: string): string {
   return text.replace(/[+\u2212](?=[^\s\d])/g, '$&\u2060');
 }
 
-export function Text({
+export const Text = memo(function Text({
   size = 16,
   weight = 'regular',
   tone = 'primary',
@@ -64,4 +65,4 @@ export function Text({
       {canWrap ? joinSignsToAmounts(children) : children}
     </NativeText>
   );
-}
+});

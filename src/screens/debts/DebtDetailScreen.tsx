@@ -1,4 +1,4 @@
-import { useDeferredValue, useMemo } from 'react';
+import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScreenList } from '../../components/layout/screenContent';
 import { StackScreen } from '../../components/layout/StackScreen';
@@ -12,8 +12,7 @@ import { MissingDebtScreen } from './MissingDebtScreen';
 export function DebtDetailScreen({ route, navigation }: ScreenProps<'DebtDetail'>) {
   const { t } = useTranslation();
   const { debtId } = route.params;
-  // Deferred, so that saving in an editor above this screen does not wait for its rows.
-  const projection = useDeferredValue(useAppSelector(selectViewedProjection));
+  const projection = useAppSelector(selectViewedProjection);
   const debtProjection = projection.debts.find(({ debt }) => debt.id === debtId);
   const rows = useMemo(
     () => debtProjection && listDetailRows(t, { projection, debtProjection }),

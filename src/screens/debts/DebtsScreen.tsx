@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScreenList, ScreenScroll } from '../../components/layout/screenContent';
 import { Button, type ButtonProps } from '../../components/ui/Button';
@@ -13,7 +12,7 @@ import { DebtsHeader } from './list/DebtsHeader';
 export function DebtsScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const projection = useDeferredValue(useAppSelector(selectViewedProjection));
+  const projection = useAppSelector(selectViewedProjection);
   const addAction: ButtonProps = {
     icon: 'add',
     label: t('debts.add'),

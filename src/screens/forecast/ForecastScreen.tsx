@@ -1,6 +1,7 @@
 import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Day } from '../../domain/day';
+import { StateMirror } from '../../state/StateMirror';
 import { CheckInNotices } from '../checkIn/CheckInNotices';
 import { OutdatedMark } from '../checkIn/OutdatedMark';
 import { DayDetailSheet } from '../dayDetail/DayDetailSheet';
@@ -15,6 +16,11 @@ import { FirstRun } from './components/FirstRun';
 import { QuickActions } from './components/QuickActions';
 import { SetupChecklist } from './components/SetupChecklist';
 
+/** Skia draws one frame after React commits. What is under the chart updates after that. */
+function runAfterChartPaints(callback: () => void): void {
+  requestAnimationFrame(() => requestAnimationFrame(() => setTimeout(callback, 0)));
+}
+
 const ForecastContent = memo(function ForecastContent({
   onOpenDay,
 }: {
@@ -25,12 +31,14 @@ const ForecastContent = memo(function ForecastContent({
       <ComparedScenarioPicker />
       <CheckInNotices />
       <ChartCard onOpenDay={onOpenDay} />
-      <ComparisonTable />
-      <SetupChecklist />
-      <OutdatedMark />
-      <CalloutTiles onOpenDay={onOpenDay} />
-      <QuickActions />
-      <ComingUp />
+      <StateMirror scheduleCopy={runAfterChartPaints}>
+        <ComparisonTable />
+        <SetupChecklist />
+        <OutdatedMark />
+        <CalloutTiles onOpenDay={onOpenDay} />
+        <QuickActions />
+        <ComingUp />
+      </StateMirror>
     </ForecastBody>
   );
 });

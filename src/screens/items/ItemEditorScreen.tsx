@@ -1,8 +1,9 @@
-import { useDeferredValue, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SegmentedField } from '../../components/forms/choiceFields';
 import { EditorScreen, useCloseEditor } from '../../components/forms/EditorScreen';
 import { useInputValue } from '../../components/forms/useField';
+import { Deferred } from '../../components/layout/Deferred';
 import { Card } from '../../components/ui/Card';
 import { rewritesPastAmounts } from '../../engine/items/deferAmount';
 import { saveItemDraft, type ItemDraft } from '../../engine/items/itemDraft';
@@ -37,8 +38,6 @@ export function ItemEditorScreen({ navigation, route }: ScreenProps<'ItemEditor'
   const closeEditor = useCloseEditor(form);
   const [overlay, setOverlay] = useState<ItemOverlay>();
   const [repricedDraft, setRepricedDraft] = useState<ItemDraft>();
-  // The essentials paint first, and the cards below them in the next render.
-  const showsLowerCards = useDeferredValue(true, false);
 
   function saveDraft(draft: ItemDraft): boolean {
     const message = t('items.saved', { name: draft.item.name });
@@ -100,22 +99,20 @@ export function ItemEditorScreen({ navigation, route }: ScreenProps<'ItemEditor'
         <ScheduleFields form={form} />
         <AccountFields form={form} />
       </Card>
-      {showsLowerCards && (
-        <>
-          <LivePreview form={form} />
-          <MoreOptionsCard form={form} />
-          <ChangesCard form={form} />
-          {existing && (
-            <ItemActions
-              form={form}
-              item={existing}
-              overlay={overlay}
-              onOverlayChange={setOverlay}
-              onSave={submitDraft}
-            />
-          )}
-        </>
-      )}
+      <Deferred>
+        <LivePreview form={form} />
+        <MoreOptionsCard form={form} />
+        <ChangesCard form={form} />
+        {existing && (
+          <ItemActions
+            form={form}
+            item={existing}
+            overlay={overlay}
+            onOverlayChange={setOverlay}
+            onSave={submitDraft}
+          />
+        )}
+      </Deferred>
       {existing && repricedDraft && (
         <AmountScopeSheet
           existing={existing}

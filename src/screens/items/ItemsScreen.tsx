@@ -27,8 +27,7 @@ function renderRow({ item: row }: ListRenderItemInfo<ItemsRow>) {
 
 export function ItemsScreen() {
   const { t } = useTranslation();
-  // The tab stays mounted behind other screens, whose edits must not wait for its list.
-  const projection = useDeferredValue(useAppSelector(selectViewedProjection));
+  const projection = useAppSelector(selectViewedProjection);
   const { plan } = projection;
   const entries = useMemo(() => listEntries(projection), [projection]);
   const [kind, setKind] = useState<Item['kind']>('recurring');
@@ -76,7 +75,6 @@ export function ItemsScreen() {
       <ScreenList
         key={kind}
         data={rows}
-        initialNumToRender={7}
         keyExtractor={(row) => row.record.id}
         renderItem={renderRow}
         ListHeaderComponent={
