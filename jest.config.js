@@ -5,7 +5,7 @@ const logicProject = {
   displayName: 'logic',
   testEnvironment: 'node',
   testMatch: ['<rootDir>/**/*.test.ts'],
-  setupFiles: ['<rootDir>/test/setupProperties.ts'],
+  setupFiles: ['<rootDir>/test/arbitraries/setup.ts'],
   transform: {
     '\\.[jt]s$': [
       'babel-jest',

@@ -9,7 +9,7 @@ import type { Services } from '../src/services/services';
 import { seedDemoLock } from './demo/demoLock';
 import { buildDemoPlan } from './demo/demoPlan';
 import { seedStore } from './seedStore';
-import { createBrowserSecrets } from './standIns/browserSecrets';
+import { createBrowserSecrets } from './standIns/secrets';
 import { datePicker } from './standIns/datePicker';
 import { browserFiles } from './standIns/files';
 import { Gradient } from './standIns/Gradient';

@@ -4,7 +4,7 @@ import { findShortfallFix } from '../../src/engine/answers/shortfallFix';
 import { suggestSavingGoal } from '../../src/engine/answers/suggestSavingGoal';
 import { findTargetSaving } from '../../src/engine/answers/targetSaving';
 import { projectPlan } from '../../src/engine/projectPlan';
-import { selectView } from '../../src/engine/view';
+import { selectView } from '../../src/engine/views/view';
 import { TODAY } from '../../test/builders';
 import { buildDemoPlan } from './demoPlan';
 

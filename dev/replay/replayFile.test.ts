@@ -2,7 +2,7 @@ import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { TODAY_ISO } from '../../test/builders';
-import { buildAccountRow, buildCsv, buildItemRow, readFixture } from '../../test/csv';
+import { buildAccountRow, buildCsv, buildItemRow, readFixture } from '../../test/support/csv';
 import { replayFile } from './replayFile';
 
 const directory = mkdtempSync(join(tmpdir(), 'replay-'));

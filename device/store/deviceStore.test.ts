@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { DEFAULT_STORED_DATA } from '../../src/services/store';
-import { planArbitrary } from '../../test/arbitraries';
+import { planArbitrary } from '../../test/arbitraries/plans';
 import { buildAccount, buildCategory, buildItem, buildSpend } from '../../test/builders';
 import {
   buildStoredData,
@@ -8,7 +8,7 @@ import {
   openDeviceStore,
   reloadData,
   saveCollections,
-} from '../../test/storedData';
+} from '../../test/support/storedData';
 import { MAX_CHUNK_LENGTH } from './chunks';
 import { ROOT_KEY } from './rootRecord';
 

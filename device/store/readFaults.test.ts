@@ -1,8 +1,13 @@
 import fc from 'fast-check';
 import { DEFAULT_STORED_DATA } from '../../src/services/store';
 import { buildAccount, buildItem } from '../../test/builders';
-import { createFaultyAsyncStorage } from '../../test/faultyAsyncStorage';
-import { buildStoredData, encodeEntries, openDeviceStore, reloadData } from '../../test/storedData';
+import { createFaultyAsyncStorage } from '../../test/standIns/faultyAsyncStorage';
+import {
+  buildStoredData,
+  encodeEntries,
+  openDeviceStore,
+  reloadData,
+} from '../../test/support/storedData';
 import { createDeviceStore } from './deviceStore';
 import { ROOT_KEY } from './rootRecord';
 

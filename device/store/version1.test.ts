@@ -1,6 +1,6 @@
 import expectedData from '../../test/fixtures/v1/storedState.expected.json';
 import entries from '../../test/fixtures/v1/storedState.json';
-import { openDeviceStore } from '../../test/storedData';
+import { openDeviceStore } from '../../test/support/storedData';
 
 // storedState.json is the AsyncStorage content that version 1 wrote. It must never be regenerated.
 

@@ -5,7 +5,7 @@ import {
   openDeviceStore,
   reloadData,
   saveCollections,
-} from '../../test/storedData';
+} from '../../test/support/storedData';
 import { ROOT_KEY } from './rootRecord';
 
 const OLD_DATA = buildStoredData({

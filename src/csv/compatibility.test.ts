@@ -11,7 +11,7 @@ import {
   buildSettlement,
   buildSpend,
 } from '../../test/builders';
-import { importCsv, readFixture } from '../../test/csv';
+import { importCsv, readFixture } from '../../test/support/csv';
 
 const VERSION_1_PLAN = {
   settings: { currency: '€', weekStart: 0, defaultHorizon: '1Y' },

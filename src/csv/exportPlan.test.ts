@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { planArbitrary } from '../../test/arbitraries';
+import { planArbitrary } from '../../test/arbitraries/plans';
 import {
   buildAccount,
   buildBudget,
@@ -7,7 +7,7 @@ import {
   buildPlan,
   buildSpend,
 } from '../../test/builders';
-import { importCsv } from '../../test/csv';
+import { importCsv } from '../../test/support/csv';
 import { COLLECTION_NAMES, MAX_CURRENCY_LENGTH } from '../domain/collections';
 import { MAX_DAY, MIN_DAY } from '../domain/day';
 import { MAX_MONEY } from '../domain/money';

@@ -6,7 +6,13 @@ import {
   buildPlan,
   buildSettlement,
 } from '../../test/builders';
-import { buildAccountRow, buildCsv, buildItemRow, listProblems, previewCsv } from '../../test/csv';
+import {
+  buildAccountRow,
+  buildCsv,
+  buildItemRow,
+  listProblems,
+  previewCsv,
+} from '../../test/support/csv';
 
 const SETTINGS = { currency: '€', weekStart: 0, defaultHorizon: '1Y' };
 const SETTLEMENT_ROW = {

@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { importCsv, readCsvText, readFixture } from '../../test/csv';
+import { importCsv, readCsvText, readFixture } from '../../test/support/csv';
 import { COLLECTION_NAMES } from '../domain/collections';
 import { validateIntegrity } from '../domain/validation/integrityRules';
 import { validateRecord } from '../domain/validation/validateRecord';

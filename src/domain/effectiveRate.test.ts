@@ -1,4 +1,4 @@
-import { createInterestCalculator } from '../engine/exact';
+import { createInterestCalculator } from '../engine/math/exact';
 import { convertEffectiveRate } from './effectiveRate';
 
 test.each([

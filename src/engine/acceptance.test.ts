@@ -16,7 +16,7 @@ import {
   projectView,
   readBalances,
   readLines,
-} from '../../test/figures';
+} from '../../test/support/figures';
 import { getBudgetCard } from './budgets/cards';
 
 it('drops by a monthly expense on each of the next three 1sts', () => {

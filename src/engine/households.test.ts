@@ -1,12 +1,12 @@
 import { parseDay } from '../../test/builders';
-import { HOUSEHOLDS } from '../../test/households';
+import { HOUSEHOLDS } from '../../test/households/households';
 import { formatIsoDay } from '../domain/day';
 import { formatDecimalMoney } from '../domain/money';
 import { listBudgetCards } from './budgets/cards';
 import { getDebtBalance } from './debts/projectDebt';
 import { projectPlan } from './projectPlan';
 import { getBalances } from './series';
-import { selectView } from './view';
+import { selectView } from './views/view';
 
 const CASES = HOUSEHOLDS.flatMap(({ name, plan, expected: { today, ...scenarios } }) =>
   Object.entries(scenarios).map(([scenario, figures]) => ({

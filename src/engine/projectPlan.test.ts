@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { planArbitrary } from '../../test/arbitraries';
+import { planArbitrary } from '../../test/arbitraries/plans';
 import { TODAY } from '../../test/builders';
 import { COLLECTION_NAMES } from '../domain/collections';
 import { projectPlan } from './projectPlan';

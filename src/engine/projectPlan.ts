@@ -2,7 +2,7 @@ import type { Day } from '../domain/day';
 import { getHorizonEnd } from '../domain/horizon';
 import type { Plan } from '../domain/plan';
 import { prepareAccount, runAccount, type AccountProjection } from './accounts/projectAccount';
-import { combineAccounts } from './combined';
+import { combineAccounts } from './accounts/combined';
 import { createContext, type ForecastContext } from './context';
 import { projectDebt, type DebtProjection } from './debts/projectDebt';
 import type { BalanceSeries } from './series';

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { buildAccount, buildOneOff, buildPlan } from '../builders';
-import { buildSavings } from '../figures';
+import { buildSavings } from '../support/figures';
 import { fillFields, pressButton, renderApp } from './renderApp';
 
 test('the offered transfer removes a shortfall', async () => {

@@ -4,7 +4,7 @@ import { showToast } from '../../src/components/overlays/toast';
 import { systemClock } from '../../device/clock';
 import { toLocalDate } from '../../src/domain/day';
 import { buildPlan, TODAY } from '../builders';
-import { createLockedSecrets, TEST_PIN } from '../lockedSecrets';
+import { createLockedSecrets, TEST_PIN } from '../standIns/lockedSecrets';
 import { changeAppState, fillFields, pressButton, queryTab, renderApp } from './renderApp';
 
 async function renderLockedApp(options?) {

@@ -2,10 +2,10 @@ import { act, screen } from '@testing-library/react-native';
 import { View } from 'react-native';
 import { createDeviceStore } from '../../device/store/deviceStore';
 import { buildPlan } from '../builders';
-import { importCsv } from '../csv';
-import { createFaultyAsyncStorage } from '../faultyAsyncStorage';
-import { createLockedSecrets } from '../lockedSecrets';
-import { buildStoredData, encodeEntries, reloadData } from '../storedData';
+import { importCsv } from '../support/csv';
+import { createFaultyAsyncStorage } from '../standIns/faultyAsyncStorage';
+import { createLockedSecrets } from '../standIns/lockedSecrets';
+import { buildStoredData, encodeEntries, reloadData } from '../support/storedData';
 import {
   changeAppState,
   fillFields,

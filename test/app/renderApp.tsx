@@ -3,9 +3,9 @@ import { AppState, Platform, View } from 'react-native';
 import { App } from '../../src/app/App';
 import { toLocalDate } from '../../src/domain/day';
 import { TODAY } from '../builders';
-import { createMemoryFiles } from '../memoryFiles';
-import { createMemorySecrets } from '../memorySecrets';
-import { createMemoryStore } from '../memoryStore';
+import { createMemoryFiles } from '../standIns/memoryFiles';
+import { createMemorySecrets } from '../standIns/memorySecrets';
+import { createMemoryStore } from '../standIns/memoryStore';
 
 const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 

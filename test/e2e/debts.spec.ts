@@ -1,5 +1,5 @@
 import { buildDebt, buildDebtEvent } from '../builders';
-import { importCsv, readFixture } from '../csv';
+import { importCsv, readFixture } from '../support/csv';
 import { openDay } from './support/calendar';
 import { buildCard, openDebtDetail, openDebtsTab } from './support/debts';
 import { expect, test } from './support/fixtures';

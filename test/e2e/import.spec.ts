@@ -1,6 +1,6 @@
 import { exportPlan } from '../../src/csv/exportPlan';
 import { buildAccount, buildPlan } from '../builders';
-import { buildAccountRow, buildCsv, buildItemRow, importCsv, readFixture } from '../csv';
+import { buildAccountRow, buildCsv, buildItemRow, importCsv, readFixture } from '../support/csv';
 import { downloadCsv, uploadCsv } from './support/csvFiles';
 import { expect, test } from './support/fixtures';
 

@@ -1,5 +1,5 @@
 import { buildPlan } from '../builders';
-import { readFixture } from '../csv';
+import { readFixture } from '../support/csv';
 import { uploadCsv } from './support/csvFiles';
 import { expect, test } from './support/fixtures';
 

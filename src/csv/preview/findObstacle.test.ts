@@ -1,5 +1,5 @@
 import { buildPlan } from '../../../test/builders';
-import { buildAccountRow, buildCsv, previewCsv } from '../../../test/csv';
+import { buildAccountRow, buildCsv, previewCsv } from '../../../test/support/csv';
 import { findObstacle } from './findObstacle';
 
 it.each([

@@ -6,7 +6,7 @@ import {
   listProblems,
   previewCsv,
   readCsvText,
-} from '../../../test/csv';
+} from '../../../test/support/csv';
 
 function buildAccountsCsv(column, values) {
   return buildCsv(

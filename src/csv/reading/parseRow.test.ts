@@ -6,7 +6,7 @@ import {
   importCsv,
   listProblems,
   previewCsv,
-} from '../../../test/csv';
+} from '../../../test/support/csv';
 
 const DEBT_ROW = {
   ...buildAccountRow({ record: 'debt', id: 'debt', name: 'Car loan', type: 'loan' }),

@@ -1,4 +1,4 @@
-import { importCsv, listProblems, previewCsv, readCsvText } from '../../../test/csv';
+import { importCsv, listProblems, previewCsv, readCsvText } from '../../../test/support/csv';
 
 const CATEGORIES = [
   { id: 'a', name: 'Food' },

@@ -1,5 +1,5 @@
 import { getLaterDay, type Day } from '../day';
-import { isSettledInDebt, skipSettledPayments } from '../debtDates';
+import { isSettledInDebt, skipSettledPayments } from '../debts/debtDates';
 import type { PlanEdit } from '../plan';
 import type { Debt, DebtEvent } from '../records';
 import { deleteRecords } from './deleteRecords';

@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import { buildScenario } from '../../../test/builders';
-import { scenarioPlanArbitrary, serialiseBalances } from '../../../test/scenarios';
+import { scenarioPlanArbitrary } from '../../../test/arbitraries/scenarioPlans';
+import { serialiseBalances } from '../../../test/support/figures';
 import { createId } from '../../state/createId';
 import { validateEdit } from '../validation/validateEdit';
 import { deleteRecords } from './deleteRecords';

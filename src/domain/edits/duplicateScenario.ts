@@ -1,4 +1,4 @@
-import { copyRecords, createCopyIds } from '../copyIds';
+import { copyRecords, createCopyIds } from './copyIds';
 import type { PlanEdit } from '../plan';
 import type { Scenario } from '../records';
 import { getScenarioRecords } from '../scenarioRecords';

@@ -7,7 +7,7 @@ import {
   parseDay,
   TODAY,
 } from '../../../test/builders';
-import { listBalanceQuestions } from '../debtBalance';
+import { listBalanceQuestions } from '../debts/debtBalance';
 import { saveDebt } from './saveDebt';
 
 const ENVIRONMENT = { today: TODAY, createId: () => 'created' };

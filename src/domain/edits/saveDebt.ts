@@ -1,5 +1,5 @@
 import type { Day } from '../day';
-import { hasNewBalance, listBalanceQuestions } from '../debtBalance';
+import { hasNewBalance, listBalanceQuestions } from '../debts/debtBalance';
 import type { PlanEdit } from '../plan';
 import type { Debt } from '../records';
 import { composeEdits } from './composeEdits';

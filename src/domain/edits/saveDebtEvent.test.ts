@@ -7,7 +7,7 @@ import {
   parseMoney,
   TODAY,
 } from '../../../test/builders';
-import { inferIsInBalance } from '../debtBalance';
+import { inferIsInBalance } from '../debts/debtBalance';
 import { saveEventInBalance, saveEventOutsideBalance } from './saveDebtEvent';
 
 const DEBT = buildDebt();

@@ -1,5 +1,10 @@
 import type { Day } from '../day';
-import { findUnmovedEvent, isCharge, isInDebtBalance, isOneOffMovement } from '../debtBalance';
+import {
+  findUnmovedEvent,
+  isCharge,
+  isInDebtBalance,
+  isOneOffMovement,
+} from '../debts/debtBalance';
 import { toMoney, type Money } from '../money';
 import { findById, type Plan, type PlanEdit } from '../plan';
 import type { Debt, DebtEvent } from '../records';

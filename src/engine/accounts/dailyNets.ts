@@ -1,7 +1,7 @@
 import type { Day, DayRange } from '../../domain/day';
 import { getSettledDates, type ForecastContext } from '../context';
-import { countDays } from '../dayRange';
-import { MAX_EXACT } from '../exact';
+import { countDays } from '../../domain/dayRange';
+import { MAX_EXACT } from '../math/exact';
 import { mapLines, type LineName, type Lines } from '../series';
 import type { PostingStream } from './streams';
 

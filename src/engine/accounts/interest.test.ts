@@ -1,5 +1,5 @@
 import { buildAccount, buildOneOff, buildSettlement, parseDay } from '../../../test/builders';
-import { formatDated, projectView, readBalances, readLines } from '../../../test/figures';
+import { formatDated, projectView, readBalances, readLines } from '../../../test/support/figures';
 import { sumInterestPaid } from './projectAccount';
 
 /** Projects an account at -200.00 and 36.5%, which accrues 0.1% a day. */

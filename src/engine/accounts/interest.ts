@@ -2,7 +2,7 @@ import { addDays, type Day, type DayRange } from '../../domain/day';
 import type { Money } from '../../domain/money';
 import type { Account } from '../../domain/records';
 import { getSettledDates, type ForecastContext } from '../context';
-import { createInterestCalculator, type RateCalculator } from '../exact';
+import { createInterestCalculator, type RateCalculator } from '../math/exact';
 import { getLatestMonthlyDay, listMonthlyDays } from '../schedule/scheduledDays';
 
 /** When and at what rates interest posts to one account within a range. */

@@ -2,7 +2,7 @@ import type { Day, DayRange } from '../../domain/day';
 import { toMoney, type Money } from '../../domain/money';
 import type { Account } from '../../domain/records';
 import { getSettledDates, type ForecastContext } from '../context';
-import { filterByDate, intersectRanges } from '../dayRange';
+import { filterByDate, intersectRanges } from '../../domain/dayRange';
 import type { DebtProjection } from '../debts/projectDebt';
 import { getSeriesRange } from '../series';
 import type { AccountProjection } from './projectAccount';

@@ -16,7 +16,7 @@ import {
   projectView,
   readBalances,
   readLines,
-} from '../../../test/figures';
+} from '../../../test/support/figures';
 import { createContext } from '../context';
 import { prepareAccount, runAccount } from './projectAccount';
 

@@ -3,7 +3,7 @@ import { sumMoney, toMoney, type Money } from '../../domain/money';
 import type { Account } from '../../domain/records';
 import type { ForecastContext } from '../context';
 import { projectDebt, type DebtProjection } from '../debts/projectDebt';
-import { guardExact } from '../exact';
+import { guardExact } from '../math/exact';
 import { createSeries, mapLines, type BalanceSeries } from '../series';
 import { collectFlows, type AccountFlows } from './flows';
 import type { InterestPosting } from './interest';

@@ -1,5 +1,5 @@
 import type { Day } from '../../domain/day';
-import { guardExact, MAX_EXACT } from '../exact';
+import { guardExact, MAX_EXACT } from '../math/exact';
 import type { Line, LineName } from '../series';
 import type { AccountFlows } from './flows';
 import type { InterestPosting } from './interest';

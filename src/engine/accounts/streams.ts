@@ -2,7 +2,7 @@ import type { DayRange } from '../../domain/day';
 import type { Budget, Debt, Item, Spend } from '../../domain/records';
 import { tabulateBudgetShares } from '../budgets/shares';
 import type { ForecastContext } from '../context';
-import { filterByDate, listDays } from '../dayRange';
+import { filterByDate, listDays } from '../../domain/dayRange';
 import type { DebtProjection } from '../debts/projectDebt';
 import { createFixedTable, type PostingTable } from '../postingTable';
 import { tabulateOccurrences } from '../schedule/occurrences';

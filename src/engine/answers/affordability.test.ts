@@ -1,9 +1,14 @@
-import { applyItems, getMinimum, sampleAnswers, selectSamples } from '../../../test/answers';
+import {
+  applyItems,
+  getMinimum,
+  sampleAnswers,
+  selectSamples,
+} from '../../../test/support/answers';
 import { buildAccount, buildItem, buildOneOff, parseDay, parseMoney } from '../../../test/builders';
-import { formatDated, projectView } from '../../../test/figures';
+import { formatDated, projectView } from '../../../test/support/figures';
 import { formatIsoDay } from '../../domain/day';
 import { getHorizonEnd } from '../../domain/horizon';
-import { selectView } from '../view';
+import { selectView } from '../views/view';
 import { assessPurchase } from './affordability';
 import { findSafeToSpend } from './safeToSpend';
 

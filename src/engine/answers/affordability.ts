@@ -13,7 +13,7 @@ import {
   runWithOutflow,
   type DatedLine,
   type LowPoint,
-} from './datedLine';
+} from '../accounts/datedLine';
 import { findEarliestStart } from './earliestStart';
 import { proposeExpense } from './proposedItems';
 import {

@@ -1,6 +1,6 @@
 import { addDays, getEarlierDay, type Day, type DayRange } from '../../domain/day';
-import { findLargestInteger } from '../bisect';
-import { findFirstDayBelow, type DatedLine } from './datedLine';
+import { findLargestInteger } from '../math/bisect';
+import { findFirstDayBelow, type DatedLine } from '../accounts/datedLine';
 
 /** A payment, or a series of equal payments, whose first date is to be chosen. */
 export interface StartSearch {

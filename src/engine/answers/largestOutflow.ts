@@ -1,10 +1,10 @@
 import { addDays, type Day, type DayRange } from '../../domain/day';
 import { toMoney, type Money } from '../../domain/money';
 import type { AccountFlows } from '../accounts/flows';
-import { findLargestInteger } from '../bisect';
-import { intersectRanges } from '../dayRange';
+import { findLargestInteger } from '../math/bisect';
+import { intersectRanges } from '../../domain/dayRange';
 import type { LineName } from '../series';
-import { findLowPoint, runWithOutflow } from './datedLine';
+import { findLowPoint, runWithOutflow } from '../accounts/datedLine';
 
 /** One line of an account must close at or above `floor` on every day of `range`. */
 export interface BalanceConstraint {

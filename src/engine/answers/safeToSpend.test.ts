@@ -4,7 +4,7 @@ import {
   getMinimum,
   sampleAnswers,
   selectSamples,
-} from '../../../test/answers';
+} from '../../../test/support/answers';
 import {
   buildAccount,
   buildItem,
@@ -12,8 +12,8 @@ import {
   buildScenario,
   parseDay,
 } from '../../../test/builders';
-import { buildSavings, parseRange, projectView } from '../../../test/figures';
-import { selectView } from '../view';
+import { buildSavings, parseRange, projectView } from '../../../test/support/figures';
+import { selectView } from '../views/view';
 import { proposeExpense, proposeIncome } from './proposedItems';
 import { findSafeToSpend } from './safeToSpend';
 

@@ -4,10 +4,10 @@ import type { Horizon } from '../../domain/horizon';
 import { sumMoney, toMoney, type Money } from '../../domain/money';
 import type { Account } from '../../domain/records';
 import type { AccountProjection } from '../accounts/projectAccount';
-import { guardExact } from '../exact';
+import { guardExact } from '../math/exact';
 import type { Projection } from '../projectPlan';
-import type { ForecastView } from '../view';
-import { findLowPoint, runWithOutflow } from './datedLine';
+import type { ForecastView } from '../views/view';
+import { findLowPoint, runWithOutflow } from '../accounts/datedLine';
 import { findLargestOutflow } from './largestOutflow';
 import { proposeExpense } from './proposedItems';
 import {

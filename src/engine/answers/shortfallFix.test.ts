@@ -4,12 +4,12 @@ import {
   getMinimum,
   sampleAnswers,
   selectSamples,
-} from '../../../test/answers';
+} from '../../../test/support/answers';
 import { buildAccount, buildItem, buildOneOff, parseDay, TODAY } from '../../../test/builders';
-import { buildSavings, projectView } from '../../../test/figures';
+import { buildSavings, projectView } from '../../../test/support/figures';
 import { RENTER } from '../../../test/households/renter';
 import { sumInterestPaid } from '../accounts/projectAccount';
-import { selectView } from '../view';
+import { selectView } from '../views/view';
 import { findShortfallFix } from './shortfallFix';
 
 const OVERDRAWN = buildAccount({ balance: '-200.00', overdraftApr: '36.5' });

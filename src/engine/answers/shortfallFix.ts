@@ -4,10 +4,15 @@ import { getHorizonEnd, type Horizon } from '../../domain/horizon';
 import { toMoney, type Money } from '../../domain/money';
 import type { Account } from '../../domain/records';
 import { runAccount, sumInterestPaid } from '../accounts/projectAccount';
-import type { Breach } from '../balanceAlerts';
+import type { Breach } from '../views/balanceAlerts';
 import type { Projection } from '../projectPlan';
 import { listScheduledDays, type Schedule } from '../schedule/scheduledDays';
-import { findFirstDayBelow, findLowPoint, getDatedLine, type LowPoint } from './datedLine';
+import {
+  findFirstDayBelow,
+  findLowPoint,
+  getDatedLine,
+  type LowPoint,
+} from '../accounts/datedLine';
 import { findLargestOutflow } from './largestOutflow';
 import { proposeIncome } from './proposedItems';
 import {

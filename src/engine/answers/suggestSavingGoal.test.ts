@@ -1,5 +1,5 @@
 import { parseDay, TODAY } from '../../../test/builders';
-import { buildSavings, projectView } from '../../../test/figures';
+import { buildSavings, projectView } from '../../../test/support/figures';
 import { RENTER } from '../../../test/households/renter';
 import { suggestSavingGoal } from './suggestSavingGoal';
 

@@ -4,9 +4,9 @@ import {
   getMinimum,
   sampleAnswers,
   selectSamples,
-} from '../../../test/answers';
+} from '../../../test/support/answers';
 import { buildAccount, parseDay, TODAY } from '../../../test/builders';
-import { buildSavings, parseRange, projectView } from '../../../test/figures';
+import { buildSavings, parseRange, projectView } from '../../../test/support/figures';
 import { getHorizonEnd } from '../../domain/horizon';
 import { findTargetSaving } from './targetSaving';
 

@@ -6,7 +6,7 @@ import type { AccountProjection } from '../accounts/projectAccount';
 import type { Projection } from '../projectPlan';
 import { listScheduledDays, type Schedule } from '../schedule/scheduledDays';
 import { getBalances, getSeriesRange } from '../series';
-import { findFirstDayBelow, runWithOutflow } from './datedLine';
+import { findFirstDayBelow, runWithOutflow } from '../accounts/datedLine';
 import { findLargestOutflow } from './largestOutflow';
 import { proposeIncome, proposeTransfer } from './proposedItems';
 import { findAccountProjection, getCheckEnd, getFloor, hasFloor, prepareRerun } from './scope';

@@ -4,7 +4,7 @@ import { ExactDecimal, toMoney, type Money } from '../../domain/money';
 import type { Account } from '../../domain/records';
 import type { AccountProjection } from '../accounts/projectAccount';
 import type { Projection } from '../projectPlan';
-import { findLowPoint, getDatedLine, runWithOutflow, type LowPoint } from './datedLine';
+import { findLowPoint, getDatedLine, runWithOutflow, type LowPoint } from '../accounts/datedLine';
 import { proposeTransfer } from './proposedItems';
 import { hasBalanceOn, prepareRerun } from './scope';
 

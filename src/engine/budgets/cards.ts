@@ -3,8 +3,8 @@ import { groupBy } from '../../domain/groupBy';
 import { scaleMoney, sumMoney, toMoney, type Money } from '../../domain/money';
 import type { Plan } from '../../domain/plan';
 import type { Budget, Spend } from '../../domain/records';
-import { countDays, filterByDate } from '../dayRange';
-import { guardExact } from '../exact';
+import { countDays, filterByDate } from '../../domain/dayRange';
+import { guardExact } from '../math/exact';
 import { getBudgetPeriod, getBudgetPeriodIndex } from './periods';
 
 export interface BudgetCard {

@@ -1,5 +1,5 @@
 import { buildBudget, parseDay } from '../../../test/builders';
-import { parseRange } from '../../../test/figures';
+import { parseRange } from '../../../test/support/figures';
 import { getBudgetPeriod, getBudgetPeriodIndex } from './periods';
 
 describe.each([

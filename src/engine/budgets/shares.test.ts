@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { buildAccount, buildBudget, buildSpend, TODAY } from '../../../test/builders';
-import { projectView, readBalances, readLines } from '../../../test/figures';
+import { projectView, readBalances, readLines } from '../../../test/support/figures';
 import { MAX_MONEY, scaleMoney, sumMoney } from '../../domain/money';
 import { BUDGET_PERIODS } from '../../domain/records';
 import { getBudgetPeriod } from './periods';

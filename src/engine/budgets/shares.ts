@@ -1,7 +1,7 @@
 import { getLaterDay, type Day, type DayRange } from '../../domain/day';
 import type { Money } from '../../domain/money';
 import type { Budget, Spend } from '../../domain/records';
-import { countDays } from '../dayRange';
+import { countDays } from '../../domain/dayRange';
 import { createAmountColumns, type AmountColumns } from '../postingTable';
 import { getBudgetPeriod, getBudgetPeriodIndex, listBudgetPeriods } from './periods';
 

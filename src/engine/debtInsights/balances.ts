@@ -7,10 +7,10 @@ import {
   type DayRange,
 } from '../../domain/day';
 import { sumMoney, toMoney, type Money } from '../../domain/money';
-import { countDays, filterByDate } from '../dayRange';
+import { countDays, filterByDate } from '../../domain/dayRange';
 import { getDebtBalance, type DebtProjection } from '../debts/projectDebt';
 import type { DebtRow } from '../debts/simulateDebt';
-import { guardExact } from '../exact';
+import { guardExact } from '../math/exact';
 import type { Line } from '../series';
 
 /**

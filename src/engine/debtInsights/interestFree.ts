@@ -1,11 +1,11 @@
 import { addDays, getLaterDay, type Day } from '../../domain/day';
-import { getNextPaymentDate, skipSettledPayments } from '../../domain/debtDates';
+import { getNextPaymentDate, skipSettledPayments } from '../../domain/debts/debtDates';
 import { toMoney, type Money } from '../../domain/money';
 import { findById } from '../../domain/plan';
 import type { DebtEvent } from '../../domain/records';
-import { findLargestInteger } from '../bisect';
+import { findLargestInteger } from '../math/bisect';
 import type { ForecastContext } from '../context';
-import { filterByDate } from '../dayRange';
+import { filterByDate } from '../../domain/dayRange';
 import { projectDebt, type DebtProjection } from '../debts/projectDebt';
 
 /** A purchase that is not cleared by its last interest-free day. */

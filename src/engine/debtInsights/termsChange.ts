@@ -1,5 +1,5 @@
 import { addDays, type Day } from '../../domain/day';
-import { getPaymentRule } from '../../domain/debtTerms';
+import { getPaymentRule } from '../../domain/debts/debtTerms';
 import { findById, type Plan } from '../../domain/plan';
 import type { Debt } from '../../domain/records';
 import { createContext } from '../context';

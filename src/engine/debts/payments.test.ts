@@ -1,7 +1,12 @@
 import fc from 'fast-check';
-import { planArbitrary } from '../../../test/arbitraries';
+import { planArbitrary } from '../../../test/arbitraries/plans';
 import { buildDebt, buildSettlement, parseDay, TODAY } from '../../../test/builders';
-import { formatDebtRows, projectOneDebt, projectView, readLines } from '../../../test/figures';
+import {
+  formatDebtRows,
+  projectOneDebt,
+  projectView,
+  readLines,
+} from '../../../test/support/figures';
 import { sumMoney } from '../../domain/money';
 import { projectPlan } from '../projectPlan';
 import { getDebtBalance } from './projectDebt';

@@ -1,5 +1,5 @@
 import { parseDay } from '../../../test/builders';
-import { projectOneDebt } from '../../../test/figures';
+import { projectOneDebt } from '../../../test/support/figures';
 
 /** When the default debt, 1,000.00 paid at 100.00 a month, reaches 0. */
 const PAYOFF_DATE = parseDay('2027-10-15');

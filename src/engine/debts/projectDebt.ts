@@ -2,8 +2,8 @@ import { addDays, getLaterDay, type Day, type DayRange } from '../../domain/day'
 import { sumMoney, toMoney, type Money } from '../../domain/money';
 import type { Debt, DebtEvent } from '../../domain/records';
 import { getSettledDates, type ForecastContext } from '../context';
-import { countDays, filterByDate } from '../dayRange';
-import { guardExact } from '../exact';
+import { countDays, filterByDate } from '../../domain/dayRange';
+import { guardExact } from '../math/exact';
 import type { Line } from '../series';
 import type { InterestFreePart } from './ledger';
 import { getPayoff, type Payoff } from './payoff';

@@ -5,7 +5,7 @@ import {
   parseDay,
   TODAY,
 } from '../../../test/builders';
-import { formatDebtRows, projectOneDebt } from '../../../test/figures';
+import { formatDebtRows, projectOneDebt } from '../../../test/support/figures';
 import { getDebtBalance } from './projectDebt';
 import { getCreditLimit } from './terms';
 

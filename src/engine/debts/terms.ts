@@ -1,8 +1,8 @@
 import type { Day } from '../../domain/day';
 import type { Money } from '../../domain/money';
 import type { Debt, DebtEvent } from '../../domain/records';
-import { createPercentCalculator } from '../exact';
-import { compareIds } from '../ordering';
+import { createPercentCalculator } from '../math/exact';
+import { compareIds } from '../../domain/ordering';
 
 const SAME_DAY_ORDER = { limit_change: 0, purchase: 1, fee: 2, extra_payment: 3 };
 

@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { planArbitrary } from '../../../test/arbitraries';
+import { planArbitrary } from '../../../test/arbitraries/plans';
 import {
   buildAccount,
   buildDebt,
@@ -12,11 +12,16 @@ import {
   parseMoney,
   TODAY,
 } from '../../../test/builders';
-import { buildSavings, buildTransfer, projectView, readBalances } from '../../../test/figures';
+import {
+  buildSavings,
+  buildTransfer,
+  projectView,
+  readBalances,
+} from '../../../test/support/figures';
 import { validateEdit } from '../../domain/validation/validateEdit';
 import { createId } from '../../state/createId';
-import { listBalanceReviews } from '../balanceReview';
-import { listCheckIns } from '../checkIn';
+import { listBalanceReviews } from '../checkIn/balanceReview';
+import { listCheckIns } from '../checkIn/checkIn';
 import { createContext } from '../context';
 import { confirmBalances } from './confirmBalances';
 

@@ -10,7 +10,7 @@ import {
   type BalanceReview,
   type ReviewAnswers,
   type ReviewEntry,
-} from '../balanceReview';
+} from '../checkIn/balanceReview';
 import { markExtraPaid } from './markExtraPaid';
 import { moveOccurrence } from './moveOccurrence';
 import { getSettlementKey } from './settlePosting';

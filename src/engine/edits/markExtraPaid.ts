@@ -1,5 +1,5 @@
 import { addDays, type Day } from '../../domain/day';
-import { isCharge, isInDebtBalance, listBalanceQuestions } from '../../domain/debtBalance';
+import { isCharge, isInDebtBalance, listBalanceQuestions } from '../../domain/debts/debtBalance';
 import { composeEdits } from '../../domain/edits/composeEdits';
 import { includeInBalance } from '../../domain/edits/debtSettlements';
 import { saveDebt } from '../../domain/edits/saveDebt';
@@ -7,7 +7,7 @@ import { sumMoney, toMoney } from '../../domain/money';
 import { findById, type PlanEdit } from '../../domain/plan';
 import { createContext } from '../context';
 import { getDebtBalance, projectDebt } from '../debts/projectDebt';
-import type { PendingExtra } from '../pendingExtras';
+import type { PendingExtra } from '../checkIn/pendingExtras';
 
 /**
  * Restates the debt as of `today` with `extra` paid, so that its payment date does not take it. An

@@ -13,7 +13,7 @@ import {
   projectView,
   readBalances,
   readLines,
-} from '../../../test/figures';
+} from '../../../test/support/figures';
 import { createId } from '../../state/createId';
 import { moveOccurrence } from './moveOccurrence';
 

@@ -2,7 +2,11 @@ import { composeEdits } from '../../domain/edits/composeEdits';
 import { saveRecord } from '../../domain/edits/saveRecords';
 import { findById, type Plan, type PlanEdit } from '../../domain/plan';
 import type { Account } from '../../domain/records';
-import { listUpcomingEntries, type ReviewAnswers, type ReviewEntry } from '../balanceReview';
+import {
+  listUpcomingEntries,
+  type ReviewAnswers,
+  type ReviewEntry,
+} from '../checkIn/balanceReview';
 import { createContext } from '../context';
 import { settleEntries } from './confirmBalances';
 

@@ -1,5 +1,5 @@
 import { buildAccount, buildDebt, buildPlan, buildSettlement, TODAY } from '../../../test/builders';
-import { buildSavings, projectView, readBalances } from '../../../test/figures';
+import { buildSavings, projectView, readBalances } from '../../../test/support/figures';
 import { createId } from '../../state/createId';
 import { findUnconfirmedPayer, saveEditedDebt } from './saveEditedDebt';
 

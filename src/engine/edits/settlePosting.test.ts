@@ -13,9 +13,9 @@ import {
   parseRange,
   projectView,
   readBalances,
-} from '../../../test/figures';
+} from '../../../test/support/figures';
 import { createId } from '../../state/createId';
-import { listPostings } from '../dayDetail';
+import { listPostings } from '../views/dayDetail';
 import { toggleSettled } from './settlePosting';
 
 const RENT_PLAN = buildPlan({ items: [buildItem()] });

@@ -1,8 +1,8 @@
 import { addDays, addMonths } from '../../domain/day';
 import { scaleMoney, sumMoney, type Money } from '../../domain/money';
 import type { Item } from '../../domain/records';
-import { filterByDate } from '../dayRange';
-import { guardExact } from '../exact';
+import { filterByDate } from '../../domain/dayRange';
+import { guardExact } from '../math/exact';
 import type { Projection } from '../projectPlan';
 import { listOccurrences } from '../schedule/occurrences';
 

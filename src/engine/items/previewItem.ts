@@ -5,7 +5,7 @@ import { findById } from '../../domain/plan';
 import type { Account, Item } from '../../domain/records';
 import { prepareAccount, runAccount } from '../accounts/projectAccount';
 import type { ForecastContext } from '../context';
-import { findMinimumIndex } from '../lineSearch';
+import { findMinimumIndex } from '../math/lineSearch';
 import { listUpcoming } from './itemStatus';
 
 const PREVIEW_DATE_COUNT = 3;

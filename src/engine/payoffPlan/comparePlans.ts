@@ -5,7 +5,7 @@ import type { ForecastContext } from '../context';
 import { sumTotalInterest } from '../debtInsights/balances';
 import { getFinalPayoffDate, getLongRunEnd } from '../debtInsights/longRun';
 import type { DebtProjection } from '../debts/projectDebt';
-import { compareIds } from '../ordering';
+import { compareIds } from '../../domain/ordering';
 import { buildSchedule, type PayoffSchedule } from './buildSchedule';
 import { createPayoffScope } from './participants';
 import { STRATEGIES } from './strategies';

@@ -1,7 +1,7 @@
 import { addDays, type Day } from '../../domain/day';
 import { MAX_MONEY, toMoney, type Money } from '../../domain/money';
 import type { Debt } from '../../domain/records';
-import { findLargestInteger } from '../bisect';
+import { findLargestInteger } from '../math/bisect';
 import { hasPayingAccount } from '../debtInsights/warnings';
 import type { Projection } from '../projectPlan';
 import { buildSchedule } from './buildSchedule';

@@ -1,5 +1,5 @@
 import { getLaterDay, type Day, type DayRange } from '../../domain/day';
-import { skipSettledPayments } from '../../domain/debtDates';
+import { skipSettledPayments } from '../../domain/debts/debtDates';
 import { sumMoney } from '../../domain/money';
 import type { Debt, DebtEvent } from '../../domain/records';
 import type { ForecastContext } from '../context';

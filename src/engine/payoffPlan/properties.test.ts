@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { planArbitrary } from '../../../test/arbitraries';
+import { planArbitrary } from '../../../test/arbitraries/plans';
 import { buildItem, buildScenario, TODAY } from '../../../test/builders';
 import { savePayoffPlan } from '../../domain/edits/savePayoffPlan';
 import { sumMoney } from '../../domain/money';

@@ -5,7 +5,7 @@ import { runLine, type AddedPosting } from '../accounts/runLine';
 import { getFloor, hasFloor } from '../answers/scope';
 import { getSettledDates, type ForecastContext } from '../context';
 import type { DebtProjection } from '../debts/projectDebt';
-import { findIndexBelow } from '../lineSearch';
+import { findIndexBelow } from '../math/lineSearch';
 import type { Projection } from '../projectPlan';
 import type { Line } from '../series';
 

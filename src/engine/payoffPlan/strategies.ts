@@ -1,6 +1,6 @@
 import { MAX_DAY } from '../../domain/day';
 import { ExactDecimal } from '../../domain/money';
-import { compareIds } from '../ordering';
+import { compareIds } from '../../domain/ordering';
 import type { Participant } from './participants';
 import type { PlannedDebt } from './plannedDebt';
 

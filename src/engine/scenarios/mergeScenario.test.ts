@@ -8,7 +8,8 @@ import {
   buildScenario,
   parseDay,
 } from '../../../test/builders';
-import { scenarioPlanArbitrary, serialiseBalances } from '../../../test/scenarios';
+import { scenarioPlanArbitrary } from '../../../test/arbitraries/scenarioPlans';
+import { serialiseBalances } from '../../../test/support/figures';
 import { findById } from '../../domain/plan';
 import { validateEdit } from '../../domain/validation/validateEdit';
 import { createId } from '../../state/createId';

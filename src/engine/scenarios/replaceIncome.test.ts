@@ -1,9 +1,9 @@
 import { buildItem, buildPlan, buildScenario, parseDay, TODAY } from '../../../test/builders';
 import { formatIsoDay } from '../../domain/day';
 import { createId } from '../../state/createId';
-import { listPostings } from '../dayDetail';
+import { listPostings } from '../views/dayDetail';
 import { projectPlan } from '../projectPlan';
-import { selectView } from '../view';
+import { selectView } from '../views/view';
 import { replaceIncome } from './replaceIncome';
 
 function listPaydays(schedule, { firstPayday = undefined, scenarioId = 'scenario' } = {}) {

@@ -1,4 +1,4 @@
-import { copyRecords } from '../../domain/copyIds';
+import { copyRecords } from '../../domain/edits/copyIds';
 import { addDays, MAX_DAY, type Day } from '../../domain/day';
 import { composeEdits } from '../../domain/edits/composeEdits';
 import { deleteRecords } from '../../domain/edits/deleteRecords';

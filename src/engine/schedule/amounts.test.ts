@@ -1,5 +1,5 @@
 import { buildItem, buildItemChange } from '../../../test/builders';
-import { parseRange } from '../../../test/figures';
+import { parseRange } from '../../../test/support/figures';
 import { formatDecimalMoney } from '../../domain/money';
 import { groupChangesByItem, listOccurrences } from './occurrences';
 

@@ -1,7 +1,7 @@
 import type Decimal from 'decimal.js';
 import { roundToMoney, scaleMoney, type Money } from '../../domain/money';
 import type { Item } from '../../domain/records';
-import { parseRate } from '../exact';
+import { parseRate } from '../math/exact';
 
 /** Gives one of an item's amounts when its expected amount is `amount`, after `riseCount` rises. */
 type AmountCalculator = (original: Money, amount: Money, riseCount: number) => Money;

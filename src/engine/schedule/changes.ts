@@ -1,6 +1,6 @@
 import type { Day } from '../../domain/day';
 import type { ItemChange } from '../../domain/records';
-import { compareIds } from '../ordering';
+import { compareIds } from '../../domain/ordering';
 
 interface ChangeInForce {
   readonly change: ItemChange | undefined;

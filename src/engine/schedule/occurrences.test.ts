@@ -1,5 +1,5 @@
 import { buildItem, buildItemChange, buildOneOff, parseDay, TODAY } from '../../../test/builders';
-import { parseRange } from '../../../test/figures';
+import { parseRange } from '../../../test/support/figures';
 import { formatIsoDay } from '../../domain/day';
 import { findNthPaymentDate, listNextOccurrences, listOccurrences } from './occurrences';
 

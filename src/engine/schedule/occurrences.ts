@@ -10,7 +10,7 @@ import { groupBy } from '../../domain/groupBy';
 import { toMoney, type Money } from '../../domain/money';
 import { isInScenario } from '../../domain/plan';
 import type { Item, ItemChange } from '../../domain/records';
-import { guardExact } from '../exact';
+import { guardExact } from '../math/exact';
 import { createAmountColumns, type PostingTable } from '../postingTable';
 import { listAmountRuns } from './amountRuns';
 import { createAmountCalculator } from './amounts';

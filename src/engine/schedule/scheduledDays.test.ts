@@ -1,5 +1,5 @@
 import { buildItem } from '../../../test/builders';
-import { parseRange } from '../../../test/figures';
+import { parseRange } from '../../../test/support/figures';
 import { formatIsoDay } from '../../domain/day';
 import { listScheduledDays } from './scheduledDays';
 

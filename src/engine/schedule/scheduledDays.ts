@@ -11,7 +11,7 @@ import {
   type DayRange,
 } from '../../domain/day';
 import type { Item } from '../../domain/records';
-import { listDays } from '../dayRange';
+import { listDays } from '../../domain/dayRange';
 
 /** The fields of an item that determine its dates. */
 export type Schedule = Pick<

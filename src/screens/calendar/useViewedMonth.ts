@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { getMonthIndex } from '../../domain/day';
-import { getViewRange } from '../../engine/viewSummary';
+import { getViewRange } from '../../engine/views/viewSummary';
 import { useAppSelector } from '../../state/hooks';
 import { selectForecastView } from '../../state/selectors/forecastSelectors';
 

@@ -5,7 +5,7 @@ import type { Day } from '../../domain/day';
 import type { Money } from '../../domain/money';
 import { validateFields } from '../../domain/validation/validateRecord';
 import { validateUpcomingDate } from '../../domain/validation/validateUpcomingDate';
-import type { BalanceReview, ReviewAnswers, ReviewEntry } from '../../engine/balanceReview';
+import type { BalanceReview, ReviewAnswers, ReviewEntry } from '../../engine/checkIn/balanceReview';
 import { listLateEntries, type BalanceConfirmation } from '../../engine/edits/confirmBalances';
 
 type CheckInInput = Record<`balance${number}`, Money> & Record<`newDate${number}`, Day>;

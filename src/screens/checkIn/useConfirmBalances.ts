@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import type { BalanceReview } from '../../engine/balanceReview';
+import type { BalanceReview } from '../../engine/checkIn/balanceReview';
 import { confirmBalances, type BalanceConfirmation } from '../../engine/edits/confirmBalances';
 import { createId } from '../../state/createId';
 import { useAppSelector } from '../../state/hooks';

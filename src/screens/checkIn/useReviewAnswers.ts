@@ -1,5 +1,9 @@
 import { useState } from 'react';
-import { isEntryIncluded, type ReviewAnswers, type ReviewEntry } from '../../engine/balanceReview';
+import {
+  isEntryIncluded,
+  type ReviewAnswers,
+  type ReviewEntry,
+} from '../../engine/checkIn/balanceReview';
 
 export interface AnswerState {
   answers: ReviewAnswers;

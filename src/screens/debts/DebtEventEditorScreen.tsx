@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { SegmentedField } from '../../components/forms/choiceFields';
 import { EditorScreen, useCloseEditor } from '../../components/forms/EditorScreen';
 import { useInputValue } from '../../components/forms/useField';
-import { inferIsInBalance } from '../../domain/debtBalance';
+import { inferIsInBalance } from '../../domain/debts/debtBalance';
 import { saveEventInBalance, saveEventOutsideBalance } from '../../domain/edits/saveDebtEvent';
 import { findById } from '../../domain/plan';
 import type { Debt, DebtEvent } from '../../domain/records';

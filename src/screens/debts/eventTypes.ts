@@ -1,4 +1,4 @@
-import { isCardType } from '../../domain/debtTerms';
+import { isCardType } from '../../domain/debts/debtTerms';
 import type { Debt, DebtEvent } from '../../domain/records';
 
 /** In the order in which screens offer them. */

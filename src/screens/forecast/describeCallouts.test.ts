@@ -1,7 +1,7 @@
 import { buildAccount, buildItem, buildOneOff, parseDay } from '../../../test/builders';
-import { projectView } from '../../../test/figures';
-import { format, t } from '../../../test/translator';
-import { getCallouts } from '../../engine/callouts';
+import { projectView } from '../../../test/support/figures';
+import { format, t } from '../../../test/support/translator';
+import { getCallouts } from '../../engine/views/callouts';
 import { describeCallouts } from './describeCallouts';
 
 function describeTiles(records) {

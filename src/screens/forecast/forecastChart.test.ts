@@ -1,7 +1,7 @@
 import { buildAccount } from '../../../test/builders';
-import { projectView } from '../../../test/figures';
-import { t } from '../../../test/translator';
-import { getCallouts } from '../../engine/callouts';
+import { projectView } from '../../../test/support/figures';
+import { t } from '../../../test/support/translator';
+import { getCallouts } from '../../engine/views/callouts';
 import { buildChartData } from './forecastChart';
 
 function buildAccountChart(fields) {

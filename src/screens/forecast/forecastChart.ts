@@ -6,10 +6,10 @@ import type {
   ReferenceLine,
 } from '../../components/charts/chartData';
 import type { Horizon } from '../../domain/horizon';
-import type { BalancePoint } from '../../engine/callouts';
+import type { BalancePoint } from '../../engine/views/callouts';
 import { getBalances, type LineName } from '../../engine/series';
-import type { ForecastView } from '../../engine/view';
-import { getHorizonRange } from '../../engine/viewSummary';
+import type { ForecastView } from '../../engine/views/view';
+import { getHorizonRange } from '../../engine/views/viewSummary';
 import type { Comparison } from '../../state/selectors/comparisonSelectors';
 import { getScenarioName } from '../shared/scenarioName';
 

@@ -1,5 +1,5 @@
 import type { IconName } from '../../components/ui/Icon';
-import type { AlertLevel } from '../../engine/balanceAlerts';
+import type { AlertLevel } from '../../engine/views/balanceAlerts';
 import type { Tone } from '../../theme/tokens';
 
 export const ALERT_STYLES: Record<AlertLevel, { icon: IconName; tone: Tone }> = {

@@ -1,6 +1,6 @@
 import type { TFunction } from 'i18next';
 import type { IconName } from '../../components/ui/Icon';
-import { getEffectiveDate } from '../../domain/debtDates';
+import { getEffectiveDate } from '../../domain/debts/debtDates';
 import type { Debt, DebtEvent } from '../../domain/records';
 import type { Tone } from '../../theme/tokens';
 

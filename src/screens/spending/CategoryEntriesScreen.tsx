@@ -5,7 +5,7 @@ import { StackScreen } from '../../components/layout/StackScreen';
 import { Card } from '../../components/ui/Card';
 import { FittedText } from '../../components/ui/FittedText';
 import { Text } from '../../components/ui/Text';
-import type { CategorySpending } from '../../engine/spending';
+import type { CategorySpending } from '../../engine/budgets/spending';
 import { useFormat } from '../../i18n/format';
 import { useAppSelector } from '../../state/hooks';
 import { selectSpending } from '../../state/selectors/spendingSelectors';

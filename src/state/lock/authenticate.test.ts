@@ -1,6 +1,6 @@
-import { launchAppStore } from '../../../test/appStore';
+import { launchAppStore } from '../../../test/support/appStore';
 import version1LockEntry from '../../../test/fixtures/v1/lockEntry.json';
-import { createLockedSecrets, TEST_PIN, WRONG_PIN } from '../../../test/lockedSecrets';
+import { createLockedSecrets, TEST_PIN, WRONG_PIN } from '../../../test/standIns/lockedSecrets';
 import { clampLockout, unlockWithBiometrics, verifyPin } from './authenticate';
 
 let app;

@@ -1,6 +1,6 @@
-import { launchAppStore } from '../../../test/appStore';
-import { createLockedSecrets, TEST_PIN } from '../../../test/lockedSecrets';
-import { createMemoryStore } from '../../../test/memoryStore';
+import { launchAppStore } from '../../../test/support/appStore';
+import { createLockedSecrets, TEST_PIN } from '../../../test/standIns/lockedSecrets';
+import { createMemoryStore } from '../../../test/standIns/memoryStore';
 import { verifyPin } from './authenticate';
 import { configureLock } from './configureLock';
 

@@ -1,12 +1,12 @@
-import { launchAppStore } from '../../../test/appStore';
+import { launchAppStore } from '../../../test/support/appStore';
 import { buildItem } from '../../../test/builders';
-import { createLockedSecrets } from '../../../test/lockedSecrets';
+import { createLockedSecrets } from '../../../test/standIns/lockedSecrets';
 import {
   buildStoredData,
   encodeEntries,
   openDeviceStore,
   reloadData,
-} from '../../../test/storedData';
+} from '../../../test/support/storedData';
 import { saveRecord } from '../../domain/edits/saveRecords';
 import { EMPTY_PLAN } from '../../domain/plan';
 import { editPlan } from '../editPlan';

@@ -1,10 +1,10 @@
 import { createDeviceStore } from '../../../device/store/deviceStore';
-import { launchAppStore } from '../../../test/appStore';
-import { createFaultyAsyncStorage } from '../../../test/faultyAsyncStorage';
-import { createLockedSecrets } from '../../../test/lockedSecrets';
-import { createMemorySecrets } from '../../../test/memorySecrets';
-import { createMemoryStore } from '../../../test/memoryStore';
-import { buildStoredData, encodeEntries } from '../../../test/storedData';
+import { launchAppStore } from '../../../test/support/appStore';
+import { createFaultyAsyncStorage } from '../../../test/standIns/faultyAsyncStorage';
+import { createLockedSecrets } from '../../../test/standIns/lockedSecrets';
+import { createMemorySecrets } from '../../../test/standIns/memorySecrets';
+import { createMemoryStore } from '../../../test/standIns/memoryStore';
+import { buildStoredData, encodeEntries } from '../../../test/support/storedData';
 import { loadData } from './loadData';
 
 describe('the lock', () => {

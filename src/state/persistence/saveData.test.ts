@@ -1,6 +1,6 @@
-import { launchAppStore } from '../../../test/appStore';
+import { launchAppStore } from '../../../test/support/appStore';
 import { buildItem, buildPlan } from '../../../test/builders';
-import { createMemoryStore } from '../../../test/memoryStore';
+import { createMemoryStore } from '../../../test/standIns/memoryStore';
 import { deleteRecords } from '../../domain/edits/deleteRecords';
 import { editPlan } from '../editPlan';
 import { preferencesChanged } from '../slices/preferencesSlice';

@@ -1,7 +1,7 @@
 import { weakMapMemoize } from '@reduxjs/toolkit';
 import { findSafeToSpend, type SpendingBasis } from '../../engine/answers/safeToSpend';
 import { findShortfallFix } from '../../engine/answers/shortfallFix';
-import type { Breach } from '../../engine/balanceAlerts';
+import type { Breach } from '../../engine/views/balanceAlerts';
 import type { RootState } from '../rootReducer';
 import { selectForecastView, selectViewedProjection } from './forecastSelectors';
 import { selectHorizon } from './viewSelectors';

@@ -1,10 +1,10 @@
 import { createSelector } from '@reduxjs/toolkit';
-import { listBalanceReviews } from '../../engine/balanceReview';
+import { listBalanceReviews } from '../../engine/checkIn/balanceReview';
 import type { RootState } from '../rootReducer';
 import { selectPlan, selectToday } from './planSelectors';
 import { selectForecastView, selectProjection } from './forecastSelectors';
-import { listCheckIns } from '../../engine/checkIn';
-import { listPendingExtras } from '../../engine/pendingExtras';
+import { listCheckIns } from '../../engine/checkIn/checkIn';
+import { listPendingExtras } from '../../engine/checkIn/pendingExtras';
 
 const selectBaseline = (state: RootState) => selectProjection(state, undefined);
 const selectCheckIns = createSelector([selectPlan, selectToday], listCheckIns);

@@ -1,7 +1,7 @@
 import { createSelector } from '@reduxjs/toolkit';
 import { findById } from '../../domain/plan';
 import type { Scenario } from '../../domain/records';
-import type { ForecastView } from '../../engine/view';
+import type { ForecastView } from '../../engine/views/view';
 import type { RootState } from '../rootReducer';
 import { selectForecastView, selectScenarioView } from './forecastSelectors';
 import { selectViewedScenario } from './viewSelectors';

@@ -1,7 +1,7 @@
 import { weakMapMemoize } from '@reduxjs/toolkit';
-import { getCallouts } from '../../engine/callouts';
+import { getCallouts } from '../../engine/views/callouts';
 import { projectPlan } from '../../engine/projectPlan';
-import { selectView } from '../../engine/view';
+import { selectView } from '../../engine/views/view';
 import type { RootState } from '../rootReducer';
 import { selectHorizon, selectViewedAccount, selectViewedScenario } from './viewSelectors';
 

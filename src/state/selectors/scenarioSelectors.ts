@@ -3,7 +3,7 @@ import { HORIZONS, type Horizon } from '../../domain/horizon';
 import { isInScenario } from '../../domain/plan';
 import { getScenarioRecords } from '../../domain/scenarioRecords';
 import { getItemStatus } from '../../engine/items/itemStatus';
-import { getScenarioOutcome } from '../../engine/scenarioOutcome';
+import { getScenarioOutcome } from '../../engine/scenarios/scenarioOutcome';
 import type { RootState } from '../rootReducer';
 import { selectProjection, selectScenarioView } from './forecastSelectors';
 import { selectPlan } from './planSelectors';

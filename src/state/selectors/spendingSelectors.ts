@@ -1,6 +1,6 @@
 import { createSelector, lruMemoize } from '@reduxjs/toolkit';
 import type { DayRange } from '../../domain/day';
-import { getSpending } from '../../engine/spending';
+import { getSpending } from '../../engine/budgets/spending';
 import type { RootState } from '../rootReducer';
 import { selectPlan, selectToday } from './planSelectors';
 

@@ -1,6 +1,6 @@
 import { createSelector } from '@reduxjs/toolkit';
-import { listPostings } from '../../engine/dayDetail';
-import { getHorizonRange } from '../../engine/viewSummary';
+import { listPostings } from '../../engine/views/dayDetail';
+import { getHorizonRange } from '../../engine/views/viewSummary';
 import { selectForecastView } from './forecastSelectors';
 
 const MAX_UPCOMING_COUNT = 5;

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { Breach } from '../../../engine/balanceAlerts';
+import type { Breach } from '../../../engine/views/balanceAlerts';
 import { useAppSelector } from '../../../state/hooks';
 import { selectShortfallFix } from '../../../state/selectors/answerSelectors';
 import { TileOffer } from '../components/TileOffer';

@@ -6,7 +6,7 @@ import { getEarlierDay, type Day } from '../../../domain/day';
 import type { Budget } from '../../../domain/records';
 import { getBudgetCard } from '../../../engine/budgets/cards';
 import { getBudgetPeriodIndex } from '../../../engine/budgets/periods';
-import { sortNewestFirst } from '../../../engine/ordering';
+import { sortNewestFirst } from '../../../domain/ordering';
 import { useAppSelector } from '../../../state/hooks';
 import { selectToday } from '../../../state/selectors/planSelectors';
 import { SpendRow } from '../../spends/SpendRow';

@@ -3,7 +3,7 @@ import { useLiveResult } from '../../../components/forms/useLiveResult';
 import { Notice } from '../../../components/ui/Notice';
 import { scaleMoney } from '../../../domain/money';
 import { getBudgetPeriod, getBudgetPeriodIndex } from '../../../engine/budgets/periods';
-import { countDays } from '../../../engine/dayRange';
+import { countDays } from '../../../domain/dayRange';
 import { useAppSelector } from '../../../state/hooks';
 import { selectToday } from '../../../state/selectors/planSelectors';
 import type { BudgetForm } from '../useBudgetForm';

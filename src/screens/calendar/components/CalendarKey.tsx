@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Icon } from '../../../components/ui/Icon';
 import { Text } from '../../../components/ui/Text';
-import { ALERT_LEVELS, type AlertLevel } from '../../../engine/balanceAlerts';
+import { ALERT_LEVELS, type AlertLevel } from '../../../engine/views/balanceAlerts';
 import { ALERT_STYLES } from '../../shared/alertStyles';
 
 /** Explains a cell's figures, and the marks of those `alertLevels` that the month has. */

@@ -6,7 +6,7 @@ import { Icon } from '../../../components/ui/Icon';
 import { joinLabelParts } from '../../../components/ui/RowContainer';
 import { Text } from '../../../components/ui/Text';
 import { getDayOfMonth, type Day } from '../../../domain/day';
-import type { AlertLevel } from '../../../engine/balanceAlerts';
+import type { AlertLevel } from '../../../engine/views/balanceAlerts';
 import { useFormat } from '../../../i18n/format';
 import { ALERT_STYLES } from '../../shared/alertStyles';
 

@@ -3,7 +3,7 @@ import { getBalanceTone, getCashflowTone } from '../../../components/ui/amountTo
 import { Card } from '../../../components/ui/Card';
 import { FigureRow } from '../../../components/ui/FigureRow';
 import { getMonthRange } from '../../../domain/day';
-import { summariseRange } from '../../../engine/viewSummary';
+import { summariseRange } from '../../../engine/views/viewSummary';
 import { useFormat } from '../../../i18n/format';
 import { useAppSelector } from '../../../state/hooks';
 import { selectForecastView } from '../../../state/selectors/forecastSelectors';

@@ -4,7 +4,7 @@ import { FoldingCard } from '../../../components/forms/FoldingCard';
 import { MoneyField } from '../../../components/forms/MoneyField';
 import { useInputValue } from '../../../components/forms/useField';
 import { formatDecimalMoney, type Money } from '../../../domain/money';
-import { getExpectedBalance } from '../../../engine/balanceReview';
+import { getExpectedBalance } from '../../../engine/checkIn/balanceReview';
 import { listLateEntries } from '../../../engine/edits/confirmBalances';
 import { useFormat } from '../../../i18n/format';
 import { PastEntries, type ReviewProps } from './PastEntries';

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { getCashflowTone } from '../../../components/ui/amountTones';
 import { CheckRow } from '../../../components/ui/CheckRow';
-import { isEntryIncluded, type ReviewEntry } from '../../../engine/balanceReview';
+import { isEntryIncluded, type ReviewEntry } from '../../../engine/checkIn/balanceReview';
 import { useFormat } from '../../../i18n/format';
 import { usePostingTitle } from '../../shared/usePostingTitle';
 import type { AnswerState } from '../useReviewAnswers';

@@ -4,7 +4,7 @@ import {
   getExpectedBalance,
   isEntryIncluded,
   type BalanceReview,
-} from '../../../engine/balanceReview';
+} from '../../../engine/checkIn/balanceReview';
 import { DEFAULT_CONFIRMATION } from '../../../engine/edits/confirmBalances';
 import { useAppSelector } from '../../../state/hooks';
 import { selectBalanceReviews } from '../../../state/selectors/checkInSelectors';

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { saveRecord } from '../../../domain/edits/saveRecords';
-import type { PendingExtra } from '../../../engine/pendingExtras';
+import type { PendingExtra } from '../../../engine/checkIn/pendingExtras';
 import { usePlanEditor } from '../../shared/usePlanEditor';
 import { QuestionNotice } from './QuestionNotice';
 

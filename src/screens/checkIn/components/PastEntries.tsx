@@ -9,7 +9,7 @@ import {
   isEntryIncluded,
   type BalanceReview,
   type ReviewEntry,
-} from '../../../engine/balanceReview';
+} from '../../../engine/checkIn/balanceReview';
 import { useFormat } from '../../../i18n/format';
 import type { CheckInForm } from '../useCheckInForm';
 import { usePostingTitle } from '../../shared/usePostingTitle';

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import type { ReviewEntry } from '../../../engine/balanceReview';
+import type { ReviewEntry } from '../../../engine/checkIn/balanceReview';
 import type { AnswerState } from '../useReviewAnswers';
 import { EntryCheckRow } from './EntryCheckRow';
 import { EntryGroup } from './EntryGroup';

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { Notice } from '../../../components/ui/Notice';
 import type { Day } from '../../../domain/day';
-import { listBalanceAlerts } from '../../../engine/balanceAlerts';
-import type { ForecastView } from '../../../engine/view';
+import { listBalanceAlerts } from '../../../engine/views/balanceAlerts';
+import type { ForecastView } from '../../../engine/views/view';
 import { ALERT_STYLES } from '../../shared/alertStyles';
 
 /** Names each account that is short on `day`, which a healthy total would hide. */

@@ -5,7 +5,7 @@ import { Notice } from '../../../components/ui/Notice';
 import { Text } from '../../../components/ui/Text';
 import { ValueRow } from '../../../components/ui/ValueRow';
 import type { Posting } from '../../../engine/accounts/postings';
-import type { DayDetail } from '../../../engine/dayDetail';
+import type { DayDetail } from '../../../engine/views/dayDetail';
 import { useFormat } from '../../../i18n/format';
 import { PostingRow } from '../../shared/PostingRow';
 import { BudgetShares } from './BudgetShares';

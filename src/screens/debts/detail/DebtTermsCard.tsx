@@ -2,7 +2,7 @@ import type { TFunction } from 'i18next';
 import { useTranslation } from 'react-i18next';
 import { Card } from '../../../components/ui/Card';
 import { ValueRow } from '../../../components/ui/ValueRow';
-import { getPaymentRule } from '../../../domain/debtTerms';
+import { getPaymentRule } from '../../../domain/debts/debtTerms';
 import { findById } from '../../../domain/plan';
 import type { Debt } from '../../../domain/records';
 import { getCreditLimit } from '../../../engine/debts/terms';

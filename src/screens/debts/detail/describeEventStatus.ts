@@ -1,5 +1,5 @@
 import type { TFunction } from 'i18next';
-import { isInDebtBalance } from '../../../domain/debtBalance';
+import { isInDebtBalance } from '../../../domain/debts/debtBalance';
 import { findById, type Plan } from '../../../domain/plan';
 import type { DebtEvent } from '../../../domain/records';
 import type { DebtProjection } from '../../../engine/debts/projectDebt';

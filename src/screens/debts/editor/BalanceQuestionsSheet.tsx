@@ -4,7 +4,7 @@ import { Sheet } from '../../../components/overlays/Sheet';
 import { Button } from '../../../components/ui/Button';
 import { CheckRow } from '../../../components/ui/CheckRow';
 import { Text } from '../../../components/ui/Text';
-import type { BalanceQuestion } from '../../../domain/debtBalance';
+import type { BalanceQuestion } from '../../../domain/debts/debtBalance';
 import { findById } from '../../../domain/plan';
 import type { Debt } from '../../../domain/records';
 import { useAppSelector } from '../../../state/hooks';

@@ -7,7 +7,7 @@ import type { FormFields } from '../../../components/forms/useEditorForm';
 import { useInputValue } from '../../../components/forms/useField';
 import { TileGrid } from '../../../components/layout/TileGrid';
 import { Card } from '../../../components/ui/Card';
-import { isCardType, PAYMENT_RULES, type PaymentRule } from '../../../domain/debtTerms';
+import { isCardType, PAYMENT_RULES, type PaymentRule } from '../../../domain/debts/debtTerms';
 import { toRate } from '../../../domain/money';
 import { AccountField } from '../../shared/AccountField';
 import type { DebtInput } from './useDebtForm';

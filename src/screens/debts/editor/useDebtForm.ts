@@ -4,7 +4,7 @@ import {
   getPaymentRule,
   isCardType,
   type PaymentRule,
-} from '../../../domain/debtTerms';
+} from '../../../domain/debts/debtTerms';
 import type { Debt } from '../../../domain/records';
 import { validateRecord } from '../../../domain/validation/validateRecord';
 import type { Violation } from '../../../domain/validation/violation';

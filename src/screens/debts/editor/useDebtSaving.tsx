@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Dialog } from '../../../components/overlays/Dialog';
-import { listBalanceQuestions, type BalanceQuestion } from '../../../domain/debtBalance';
+import { listBalanceQuestions, type BalanceQuestion } from '../../../domain/debts/debtBalance';
 import { findById } from '../../../domain/plan';
 import type { Account, Debt } from '../../../domain/records';
 import { rebaseChangedTerms } from '../../../engine/debtInsights/termsChange';

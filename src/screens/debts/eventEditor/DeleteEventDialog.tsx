@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { DeleteDialog } from '../../../components/overlays/DeleteDialog';
-import { isInDebtBalance } from '../../../domain/debtBalance';
+import { isInDebtBalance } from '../../../domain/debts/debtBalance';
 import { deleteRecords } from '../../../domain/edits/deleteRecords';
 import type { Debt, DebtEvent } from '../../../domain/records';
 import { useAppSelector } from '../../../state/hooks';

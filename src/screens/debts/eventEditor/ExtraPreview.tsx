@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { EditorForm } from '../../../components/forms/useEditorForm';
 import { useLiveResult } from '../../../components/forms/useLiveResult';
 import { Notice } from '../../../components/ui/Notice';
-import { inferIsInBalance } from '../../../domain/debtBalance';
+import { inferIsInBalance } from '../../../domain/debts/debtBalance';
 import type { Debt, DebtEvent } from '../../../domain/records';
 import { measureExtraEffect, type ExtraEffect } from '../../../engine/debtInsights/extraEffect';
 import { useAppSelector } from '../../../state/hooks';

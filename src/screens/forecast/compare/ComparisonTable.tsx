@@ -4,7 +4,7 @@ import { Card } from '../../../components/ui/Card';
 import { ColorDot } from '../../../components/ui/ColorDot';
 import { RowContainer } from '../../../components/ui/RowContainer';
 import { Text } from '../../../components/ui/Text';
-import { getScenarioOutcome } from '../../../engine/scenarioOutcome';
+import { getScenarioOutcome } from '../../../engine/scenarios/scenarioOutcome';
 import { useFormat } from '../../../i18n/format';
 import { useAppSelector } from '../../../state/hooks';
 import { selectComparison, type ScenarioView } from '../../../state/selectors/comparisonSelectors';

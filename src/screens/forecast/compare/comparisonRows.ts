@@ -1,5 +1,5 @@
 import type { TFunction } from 'i18next';
-import type { ScenarioOutcome } from '../../../engine/scenarioOutcome';
+import type { ScenarioOutcome } from '../../../engine/scenarios/scenarioOutcome';
 import type { Format } from '../../../i18n/format';
 import { describePayoff } from '../../shared/describePayoff';
 import {

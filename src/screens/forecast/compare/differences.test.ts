@@ -1,4 +1,4 @@
-import { t } from '../../../../test/translator';
+import { t } from '../../../../test/support/translator';
 import { describeAmountChange, describePayoffChange, describeShortChange } from './differences';
 
 test.each([

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { getBalances } from '../../../engine/series';
-import { getStartingBalance, getViewRange } from '../../../engine/viewSummary';
+import { getStartingBalance, getViewRange } from '../../../engine/views/viewSummary';
 import { useAppSelector } from '../../../state/hooks';
 import { selectIsViewOutdated } from '../../../state/selectors/checkInSelectors';
 import { selectForecastView } from '../../../state/selectors/forecastSelectors';

@@ -1,10 +1,10 @@
 import fc from 'fast-check';
-import { planArbitrary } from '../../../../test/arbitraries';
+import { planArbitrary } from '../../../../test/arbitraries/plans';
 import { buildItem, parseDay, TODAY } from '../../../../test/builders';
 import { createFormSchema } from '../../../components/forms/formSchema';
 import { formatIsoDay } from '../../../domain/day';
 import { listItemChanges, saveItemDraft } from '../../../engine/items/itemDraft';
-import { compareIds } from '../../../engine/ordering';
+import { compareIds } from '../../../domain/ordering';
 import { listNextOccurrences } from '../../../engine/schedule/occurrences';
 import { createFormat } from '../../../i18n/format';
 import { createId } from '../../../state/createId';

@@ -2,7 +2,7 @@ import type { TFunction } from 'i18next';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useEditorForm, type EditorForm } from '../../../components/forms/useEditorForm';
-import { copyRecords } from '../../../domain/copyIds';
+import { copyRecords } from '../../../domain/edits/copyIds';
 import { addMonths } from '../../../domain/day';
 import { findById } from '../../../domain/plan';
 import type { Account, Item } from '../../../domain/records';

@@ -8,7 +8,7 @@ import { Notice } from '../../../components/ui/Notice';
 import { Text } from '../../../components/ui/Text';
 import type { Day } from '../../../domain/day';
 import { getHorizonEnd } from '../../../domain/horizon';
-import type { BalancePoint } from '../../../engine/callouts';
+import type { BalancePoint } from '../../../engine/views/callouts';
 import { useFormat } from '../../../i18n/format';
 import { useAppSelector } from '../../../state/hooks';
 import { selectToday } from '../../../state/selectors/planSelectors';

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ListRow } from '../../../components/ui/ListRow';
-import type { SpendingEntry } from '../../../engine/spending';
+import type { SpendingEntry } from '../../../engine/budgets/spending';
 import { useFormat } from '../../../i18n/format';
 import { useCategoryLookup } from '../../shared/useCategoryLookup';
 

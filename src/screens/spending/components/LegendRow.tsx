@@ -4,7 +4,7 @@ import { Icon } from '../../../components/ui/Icon';
 import { RowBody } from '../../../components/ui/RowBody';
 import { RowContainer } from '../../../components/ui/RowContainer';
 import { Text } from '../../../components/ui/Text';
-import type { CategorySpending } from '../../../engine/spending';
+import type { CategorySpending } from '../../../engine/budgets/spending';
 import { useFormat } from '../../../i18n/format';
 import { SHADOWS } from '../../../theme/tokens';
 import { useCategoryLookup } from '../../shared/useCategoryLookup';

@@ -5,7 +5,7 @@ import { Card } from '../../../components/ui/Card';
 import { FittedText } from '../../../components/ui/FittedText';
 import { joinLabelParts } from '../../../components/ui/RowContainer';
 import { Text } from '../../../components/ui/Text';
-import type { Spending } from '../../../engine/spending';
+import type { Spending } from '../../../engine/budgets/spending';
 import { useFormat } from '../../../i18n/format';
 import { useCategoryLookup } from '../../shared/useCategoryLookup';
 
