@@ -1,4 +1,10 @@
-import { addDays, getMonthIndex, getMonthStart, getWeekday, type Day } from '../../src/domain/day';
+import {
+  addDays,
+  getMonthIndex,
+  getMonthStart,
+  getWeekStart,
+  type Day,
+} from '../../src/domain/day';
 import { toMoney } from '../../src/domain/money';
 import type { Plan } from '../../src/domain/plan';
 import type { Budget, Spend } from '../../src/domain/records';
@@ -54,7 +60,7 @@ export function buildDemoBudgets(today: Day): Pick<Plan, 'budgets' | 'spends'> {
     categoryId: 'leisure',
     amount: toMoney(50_00),
     period: 'week',
-    start: addDays(today, 1 - getWeekday(today) - 8 * 7),
+    start: addDays(getWeekStart(today, 1), -8 * 7),
   };
   return {
     budgets: [groceries, fuel, outings],

@@ -1,4 +1,4 @@
-export interface IconImage {
+interface IconImage {
   /** The output file, relative to the repository root. */
   path: string;
   /** The image's width and height in pixels. */

@@ -1,5 +1,6 @@
 import { addDays, formatIsoDay, type Day } from '../../src/domain/day';
 import { formatDecimalMoney } from '../../src/domain/money';
+import { compareCodeUnits } from '../../src/domain/ordering';
 import { listBudgetCards, type BudgetCard } from '../../src/engine/budgets/cards';
 import type { DebtProjection } from '../../src/engine/debts/projectDebt';
 import type { Projection } from '../../src/engine/projectPlan';
@@ -53,7 +54,7 @@ function formatBudget(card: BudgetCard) {
 }
 
 function sortById(entries: Entry[]): Entry[] {
-  return entries.sort(([first], [second]) => (first < second ? -1 : 1));
+  return entries.sort(([first], [second]) => compareCodeUnits(first, second));
 }
 
 /** Keeps the order of `entries`, which an object would not do for integer-like ids. */

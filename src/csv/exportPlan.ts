@@ -1,6 +1,7 @@
 import { toFieldValues, type FieldDefinition } from '../domain/collections';
 import { formatIsoDay, type Day } from '../domain/day';
 import { formatDecimalMoney, type Money } from '../domain/money';
+import { compareCodeUnits, compareIds } from '../domain/ordering';
 import type { Plan } from '../domain/plan';
 import { COLUMNS, FORMAT_VERSION, RECORD_COLUMN, ROW_TYPES, type RowType } from './columns';
 import { escapeFormula } from './syntax/formulaEscape';
@@ -8,11 +9,6 @@ import { quoteCell } from './syntax/quotes';
 
 const BYTE_ORDER_MARK = '\ufeff';
 const LINE_END = '\r\n';
-
-/** Sorts by UTF-16 code unit, which unlike collation is the same in every locale. */
-function sortByKey<Value>(values: readonly Value[], getKey: (value: Value) => string): Value[] {
-  return [...values].sort((first, second) => (getKey(first) < getKey(second) ? -1 : 1));
-}
 
 function formatCell(definition: FieldDefinition, value: unknown): string {
   switch (definition.type) {
@@ -30,7 +26,7 @@ function formatCell(definition: FieldDefinition, value: unknown): string {
 
 function listRecords(plan: Plan, { collection }: RowType): object[] {
   if (collection === 'settings') return [{ ...plan.settings, formatVersion: FORMAT_VERSION }];
-  return sortByKey<{ id: string }>(plan[collection], (record) => record.id);
+  return [...plan[collection]].sort(compareIds);
 }
 
 function formatRows(plan: Plan, rowType: RowType): string[] {
@@ -52,7 +48,7 @@ function formatRows(plan: Plan, rowType: RowType): string[] {
 
 /** Returns the whole plan as one RFC 4180 file, to be written as UTF-8. */
 export function exportPlan(plan: Plan): string {
-  const rowTypes = sortByKey(ROW_TYPES, (rowType) => rowType.recordName);
+  const rowTypes = [...ROW_TYPES].sort((a, b) => compareCodeUnits(a.recordName, b.recordName));
   const rows = rowTypes.flatMap((rowType) => formatRows(plan, rowType));
   return BYTE_ORDER_MARK + COLUMNS.join(',') + LINE_END + rows.join(LINE_END) + LINE_END;
 }

@@ -25,7 +25,7 @@ export interface ImportPreview {
   badRows: BadRow[];
 }
 
-/** Works out what importing `records` would do to `currentPlan`, without changing anything. */
+/** Computes the result of importing `records` into `currentPlan`, without changing anything. */
 export function* previewImport(
   records: FileRecords,
   currentPlan: Plan,

@@ -13,7 +13,7 @@ import {
   type Settings,
 } from './records';
 
-export interface ReferenceType {
+interface ReferenceType {
   type: 'reference';
   targets: readonly CollectionName[];
   /** Deleting the target either deletes the referring record or clears the field. */

@@ -21,7 +21,7 @@ const UNSIGNED_PATTERNS: Record<DecimalMark, RegExp> = {
   ',': /^(\d*|[1-9]\d{0,2}([.\s'\u2019])(?:\d{3}\2)*\d{3})(?:,(\d*))?(e[+-]?\d{1,3})?$/i,
 };
 
-export type NumberUnit = keyof typeof UNIT_PATTERNS | 'none';
+type NumberUnit = keyof typeof UNIT_PATTERNS | 'none';
 
 /** Removes one unit symbol, unless it stands between digits. */
 function removeUnit(text: string, unit: NumberUnit): string {

@@ -1,9 +1,17 @@
 import type { Day } from './day';
 import { groupBy } from './groupBy';
 
-/** Orders records by id, by UTF-16 code unit, so that ties resolve the same in every locale. */
+/** Orders by UTF-16 code unit, which unlike collation is the same in every locale. */
+export function compareCodeUnits(first: string, second: string): number {
+  return Number(first > second) - Number(first < second);
+}
+
 export function compareIds(first: { id: string }, second: { id: string }): number {
-  return Number(first.id > second.id) - Number(first.id < second.id);
+  return compareCodeUnits(first.id, second.id);
+}
+
+export function compareDates(first: { date: Day }, second: { date: Day }): number {
+  return first.date - second.date;
 }
 
 /** A stable sort of the distinct dates rather than of `records`, which can be tens of thousands. */

@@ -61,3 +61,11 @@ export function isInScenario(
 ): boolean {
   return record.scenarioId === undefined || record.scenarioId === scenarioId;
 }
+
+/** Tells whether `record` posts to or from the account `accountId`. */
+export function usesAccount(
+  record: { accountId?: string; toAccountId?: string },
+  accountId: string,
+): boolean {
+  return record.accountId === accountId || record.toAccountId === accountId;
+}

@@ -1,21 +1,21 @@
 import { findById, type Plan } from './plan';
-import type { Settlement, Spend } from './records';
+import type { Spend } from './records';
+import { hasSettlement, type SettlementKey } from './settlements';
 
 type BalanceRecords = Pick<Plan, 'accounts' | 'settlements'>;
 
 /** Whether an account's stored balance includes a spend. Only the user can resolve `ambiguous`. */
-export type BalanceInclusion = 'included' | 'excluded' | 'ambiguous';
+type BalanceInclusion = 'included' | 'excluded' | 'ambiguous';
 
-export function isSettlementOf(settlement: Settlement, spend: Spend): boolean {
-  const { sourceId, holderId, date } = settlement;
-  return sourceId === spend.id && holderId === spend.accountId && date === spend.date;
+export function getSpendSettlementKey({ id, accountId, date }: Spend): SettlementKey {
+  return { holderId: accountId, sourceId: id, date };
 }
 
 /** Tells whether the forecast treats a stored `spend` as part of its account's stored balance. */
 export function isSpendInBalance({ accounts, settlements }: BalanceRecords, spend: Spend): boolean {
   const account = findById(accounts, spend.accountId);
   if (account && spend.date < account.balanceDate) return true;
-  return settlements.some((settlement) => isSettlementOf(settlement, spend));
+  return hasSettlement(settlements, getSpendSettlementKey(spend));
 }
 
 /**

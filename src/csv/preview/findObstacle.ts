@@ -1,6 +1,6 @@
 import type { ImportPreview } from '../previewImport';
 
-/** Says why `preview` is not worth confirming. A file of only bad rows must not empty the plan. */
+/** Returns why `preview` cannot be confirmed. A file of only bad rows must not empty the plan. */
 export function findObstacle({
   counts: { added, changed, unchanged, removed, skipped },
   changedSettings,

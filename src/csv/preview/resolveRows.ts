@@ -31,9 +31,9 @@ function findIntegrityProblems(
   validateIntegrity(mergedPlan).forEach(({ record, field, reason, params }) => {
     const ownRow = rowById.get(record.id);
     // Ids are unique within the file, so a duplicate always involves a record of the plan.
-    const isOwnFault = ownRow?.record === record && reason !== 'duplicateId';
-    const row = isOwnFault ? ownRow : rowById.get(toFieldValues(record)[field]);
-    const problem: Problem = isOwnFault
+    const isCausedByOwnRow = ownRow?.record === record && reason !== 'duplicateId';
+    const row = isCausedByOwnRow ? ownRow : rowById.get(toFieldValues(record)[field]);
+    const problem: Problem = isCausedByOwnRow
       ? { column: field, reason, params }
       : { column: 'id', reason: 'conflictsWithPlan' };
     if (!row) return;

@@ -1,7 +1,7 @@
 import { createDay, MAX_YEAR, MIN_YEAR, parseIsoDay, type Day } from '../../domain/day';
 
 export type DayOrder = 'dayFirst' | 'monthFirst';
-export type DateFailure = 'notDate' | 'yearOutOfRange' | 'ambiguousYear' | 'serialDate';
+type DateFailure = 'notDate' | 'yearOutOfRange' | 'ambiguousYear' | 'serialDate';
 
 const MAX_DATE_LENGTH = 64;
 /** From 70 up, a two-digit year is as likely to be a past start as a far-off end. */

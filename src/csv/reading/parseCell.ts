@@ -68,7 +68,7 @@ export function parseIdCell(text: string): string {
   return COMBINING_ACCENT.test(text) ? text.normalize('NFC') : text;
 }
 
-/** Says why `parseCell` failed, where that is more than "not of this type". */
+/** Returns why `parseCell` failed, where that is more than "not of this type". */
 export function explainParseFailure(
   definition: FieldDefinition,
   text: string,

@@ -5,7 +5,7 @@ import { RECORD_COLUMN, ROW_TYPES, type RowType } from '../columns';
 import { explainParseFailure, parseCell, parseIdCell, type Conventions } from './parseCell';
 import type { TableRow } from './readTable';
 
-export type ParsedRow =
+type ParsedRow =
   | { isValid: true; collection: RowType['collection']; values: object }
   | { isValid: false; problems: Problem[] };
 

@@ -14,7 +14,7 @@ export interface TableRow extends SourceRow {
   syntaxProblem: Problem | undefined;
 }
 
-export interface Table {
+interface Table {
   rows: TableRow[];
   /** The headings of the ignored columns. "" stands for values under no heading. */
   unknownColumns: string[];

@@ -6,7 +6,7 @@ export interface RawRow {
   text: string;
 }
 
-export interface RowReader {
+interface RowReader {
   /** Returns the next row, blank or not, or undefined at the end of the text. */
   readRow(): RawRow | undefined;
   getProgress(): number;

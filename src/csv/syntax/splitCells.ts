@@ -2,7 +2,7 @@ import { MAX_TEXT_LENGTH } from '../../domain/validation/fieldRules';
 import { MAX_COLUMN_COUNT } from '../refusal';
 import { findClosingQuote, skipPadding } from './quotes';
 
-export interface SplitRow {
+interface SplitRow {
   /** Unquoted but not trimmed. Splitting stops one cell past MAX_COLUMN_COUNT. */
   cells: string[];
   /** The first cell that opens a quote and does not close it. */

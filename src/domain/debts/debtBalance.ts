@@ -1,4 +1,6 @@
 import type { Day } from '../day';
+import { compareDates } from '../ordering';
+import { isSameBalance } from '../settlements';
 import { getEffectiveDate, getNextPaymentDate, isSettledInDebt } from './debtDates';
 import { findById, type Plan } from '../plan';
 import type { Debt, DebtEvent } from '../records';
@@ -45,7 +47,7 @@ function listEventQuestions(plan: Plan, previous: Debt, debt: Debt): BalanceQues
   const { balanceDate } = debt;
   return plan.debtEvents
     .filter((event) => event.debtId === debt.id && isOneOffMovement(event))
-    .sort((first, second) => first.date - second.date)
+    .sort(compareDates)
     .flatMap((event) => {
       const question = { sourceId: event.id, event, date: event.date };
       if (isInDebtBalance(plan, previous, event)) {
@@ -62,11 +64,7 @@ function listEventQuestions(plan: Plan, previous: Debt, debt: Debt): BalanceQues
 /** Tells whether saving `debt` changes what its stored balance stands for. */
 export function hasNewBalance(plan: Plan, debt: Debt): boolean {
   const previous = findById(plan.debts, debt.id);
-  return (
-    previous?.balance !== debt.balance ||
-    previous.balanceDate !== debt.balanceDate ||
-    previous.paymentDay !== debt.paymentDay
-  );
+  return !isSameBalance(previous, debt) || previous?.paymentDay !== debt.paymentDay;
 }
 
 /** Lists what the user must confirm before `debt` is saved, so that nothing is lost or repeated. */

@@ -1,5 +1,6 @@
 import { addDays, getDayInMonth, getMonthIndex, type Day } from '../day';
 import type { Debt, DebtEvent, Settlement } from '../records';
+import { hasSettlement } from '../settlements';
 
 /** Returns the first payment date of `debt` on or after `day`. */
 export function getNextPaymentDate({ paymentDay }: Pick<Debt, 'paymentDay'>, day: Day): Day {
@@ -15,16 +16,11 @@ export function getEffectiveDate(debt: Debt, event: DebtEvent): Day {
 
 /** Tells whether a settlement places `sourceId` in the stored balance of `debt`. */
 export function isSettledInDebt(settlements: readonly Settlement[], debt: Debt, sourceId: string) {
-  return settlements.some(
-    (settlement) =>
-      settlement.holderId === debt.id &&
-      settlement.sourceId === sourceId &&
-      settlement.date === debt.balanceDate,
-  );
+  return hasSettlement(settlements, { holderId: debt.id, sourceId, date: debt.balanceDate });
 }
 
 /**
- * Returns the first day from `day` whose next payment has not already gone. An extra that joined
+ * Returns the first day from `day` whose next payment is not already settled. An extra that joined
  * a settled payment would never leave the paying account.
  */
 export function skipSettledPayments(

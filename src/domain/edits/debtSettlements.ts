@@ -1,20 +1,9 @@
 import { getLaterDay, type Day } from '../day';
-import { isSettledInDebt, skipSettledPayments } from '../debts/debtDates';
+import { skipSettledPayments } from '../debts/debtDates';
 import type { PlanEdit } from '../plan';
 import type { Debt, DebtEvent } from '../records';
-import { deleteRecords } from './deleteRecords';
 import { saveRecord } from './saveRecords';
-
-/** Removes the settlements that `debt` holds for `sourceId`, or for any source if it is omitted. */
-export function removeSettlements(debt: Debt, sourceId?: string): PlanEdit {
-  return (plan) => {
-    const ids = plan.settlements
-      .filter(({ holderId }) => holderId === debt.id)
-      .filter((settlement) => sourceId === undefined || settlement.sourceId === sourceId)
-      .map(({ id }) => id);
-    return deleteRecords(ids)(plan);
-  };
-}
+import { addSettlement } from './setSettled';
 
 /** Records that the balance includes `sourceId`, which a `date` before balanceDate implies. */
 export function includeInBalance(
@@ -23,11 +12,8 @@ export function includeInBalance(
   date: Day,
   createId: () => string,
 ): PlanEdit {
-  return (plan) => {
-    if (date < debt.balanceDate || isSettledInDebt(plan.settlements, debt, sourceId)) return plan;
-    const settlement = { id: createId(), holderId: debt.id, sourceId, date: debt.balanceDate };
-    return saveRecord('settlements', settlement)(plan);
-  };
+  if (date < debt.balanceDate) return (plan) => plan;
+  return addSettlement({ holderId: debt.id, sourceId, date: debt.balanceDate }, createId);
 }
 
 /** Saves `event` on the first date, from its own, on which it applies on top of the balance. */

@@ -1,12 +1,10 @@
-import type { Plan, PlanEdit } from '../plan';
+import { usesAccount, type Plan, type PlanEdit } from '../plan';
 import type { Item } from '../records';
 import { deleteRecords } from './deleteRecords';
 
 /** Lists the transfers, in either direction, between two accounts. */
 export function listTransfersBetween(plan: Plan, firstId: string, secondId: string): Item[] {
-  return plan.items.filter(({ accountId, toAccountId }) =>
-    [firstId, secondId].every((id) => id === accountId || id === toAccountId),
-  );
+  return plan.items.filter((item) => usesAccount(item, firstId) && usesAccount(item, secondId));
 }
 
 /**

@@ -10,7 +10,7 @@ import {
 import { listBalanceQuestions } from '../debts/debtBalance';
 import { saveDebt } from './saveDebt';
 
-const ENVIRONMENT = { today: TODAY, createId: () => 'created' };
+const createId = () => 'created';
 const STORED_DEBT = buildDebt({ balanceDate: '2026-12-01' });
 const UPDATED_DEBT = buildDebt({ balance: '900.00' });
 const DUE_TODAY = buildDebt({ paymentDay: 7 });
@@ -36,13 +36,13 @@ describe('the payment due on the balance date', () => {
   });
 
   test('is settled when the user ticks it', () => {
-    const { settlements } = saveDebt(DUE_TODAY, ['debt'], ENVIRONMENT)(buildPlan());
+    const { settlements } = saveDebt(DUE_TODAY, ['debt'], TODAY, createId)(buildPlan());
     expect(settlements).toEqual([{ ...PAYMENT_SETTLEMENT, id: 'created' }]);
   });
 
   test('stays settled when the debt is renamed', () => {
     const plan = buildPlan({ debts: [DUE_TODAY], settlements: [PAYMENT_SETTLEMENT] });
-    expect(saveDebt({ ...DUE_TODAY, name: 'Van' }, [], ENVIRONMENT)(plan).settlements).toBe(
+    expect(saveDebt({ ...DUE_TODAY, name: 'Van' }, [], TODAY, createId)(plan).settlements).toBe(
       plan.settlements,
     );
   });
@@ -58,7 +58,8 @@ describe('a new balance date', () => {
     const { settlements } = saveDebt(
       { ...DUE_TODAY, balanceDate: TODAY + 1 },
       [],
-      ENVIRONMENT,
+      TODAY,
+      createId,
     )(plan);
     expect(settlements).toEqual([accountSettlement]);
   });
@@ -87,19 +88,19 @@ describe('a new balance date', () => {
 
   test('leaves a ticked extra before the balance date', () => {
     const plan = buildDebtPlan({ type: 'extra_payment', date: '2026-12-20' });
-    expect(saveDebt(UPDATED_DEBT, ['debtEvent'], ENVIRONMENT)(plan).debtEvents).toBe(
+    expect(saveDebt(UPDATED_DEBT, ['debtEvent'], TODAY, createId)(plan).debtEvents).toBe(
       plan.debtEvents,
     );
   });
 
   test('moves an unticked extra to the balance date', () => {
     const plan = buildDebtPlan({ type: 'extra_payment', date: '2026-12-20' });
-    expect(saveDebt(UPDATED_DEBT, [], ENVIRONMENT)(plan).debtEvents[0].date).toBe(TODAY);
+    expect(saveDebt(UPDATED_DEBT, [], TODAY, createId)(plan).debtEvents[0].date).toBe(TODAY);
   });
 
   test("moves an unticked extra past that day's settled payment", () => {
     const plan = buildDebtPlan({ type: 'extra_payment', date: '2026-12-20' });
-    expect(saveDebt(DUE_TODAY, ['debt'], ENVIRONMENT)(plan).debtEvents[0].date).toBe(
+    expect(saveDebt(DUE_TODAY, ['debt'], TODAY, createId)(plan).debtEvents[0].date).toBe(
       parseDay('2027-01-08'),
     );
   });
@@ -110,7 +111,7 @@ describe('a new balance date', () => {
       interestFreeUntil: '2026-12-31',
       scenarioId: 'scenario',
     });
-    expect(saveDebt(UPDATED_DEBT, [], ENVIRONMENT)(plan).debtEvents[0]).toMatchObject({
+    expect(saveDebt(UPDATED_DEBT, [], TODAY, createId)(plan).debtEvents[0]).toMatchObject({
       date: TODAY,
       interestFreeUntil: undefined,
     });

@@ -3,19 +3,16 @@ import { hasNewBalance, listBalanceQuestions } from '../debts/debtBalance';
 import type { PlanEdit } from '../plan';
 import type { Debt } from '../records';
 import { composeEdits } from './composeEdits';
-import { includeInBalance, removeSettlements, savePendingEvent } from './debtSettlements';
+import { includeInBalance, savePendingEvent } from './debtSettlements';
 import { saveRecord } from './saveRecords';
-
-export interface EditEnvironment {
-  today: Day;
-  createId(): string;
-}
+import { removeSettlements } from './setSettled';
 
 /** Saves `debt`. `includedIds` are the sources of its balance questions that the user ticked. */
 export function saveDebt(
   debt: Debt,
   includedIds: readonly string[],
-  { today, createId }: EditEnvironment,
+  today: Day,
+  createId: () => string,
 ): PlanEdit {
   return (plan) => {
     if (!hasNewBalance(plan, debt)) return saveRecord('debts', debt)(plan);
@@ -24,6 +21,10 @@ export function saveDebt(
       if (includedIds.includes(sourceId)) return includeInBalance(debt, sourceId, date, createId);
       return event ? savePendingEvent(debt, event, today) : [];
     });
-    return composeEdits(saveRecord('debts', debt), removeSettlements(debt), ...answers)(plan);
+    return composeEdits(
+      saveRecord('debts', debt),
+      removeSettlements(({ holderId }) => holderId === debt.id),
+      ...answers,
+    )(plan);
   };
 }

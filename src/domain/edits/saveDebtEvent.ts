@@ -9,8 +9,9 @@ import { toMoney, type Money } from '../money';
 import { findById, type Plan, type PlanEdit } from '../plan';
 import type { Debt, DebtEvent } from '../records';
 import { composeEdits } from './composeEdits';
-import { includeInBalance, removeSettlements, savePendingEvent } from './debtSettlements';
+import { includeInBalance, savePendingEvent } from './debtSettlements';
 import { saveRecord } from './saveRecords';
+import { removeSettlements } from './setSettled';
 
 /**
  * Returns the stored balance with `event` added, for a baseline charge dated before it. Any other
@@ -49,5 +50,8 @@ export function saveEventInBalance(debt: Debt, event: DebtEvent, createId: () =>
 
 /** Saves `event` so that it counts on top of the balance that `debt` had. */
 export function saveEventOutsideBalance(debt: Debt, event: DebtEvent, today: Day): PlanEdit {
-  return composeEdits(addEventToBalance(debt, event, today), removeSettlements(debt, event.id));
+  return composeEdits(
+    addEventToBalance(debt, event, today),
+    removeSettlements(({ holderId, sourceId }) => holderId === debt.id && sourceId === event.id),
+  );
 }

@@ -21,7 +21,10 @@ export function upsertChange(changes: readonly ItemChange[], change: ItemChange)
   const others = changes.filter((other) => other.id !== change.id && !isCovered(other));
   const id = others
     .filter((other) => isTied(other, change))
-    .reduce((winner, tied) => (winner > tied.id ? winner : `${tied.id}-${change.id}`), change.id);
+    .reduce(
+      (greatestId, tied) => (greatestId > tied.id ? greatestId : `${tied.id}-${change.id}`),
+      change.id,
+    );
   return [...others, { ...change, id }];
 }
 

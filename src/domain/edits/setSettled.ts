@@ -1,23 +1,28 @@
 import type { PlanEdit } from '../plan';
 import type { Settlement } from '../records';
+import { hasSettlement, matchesSettlement, type SettlementKey } from '../settlements';
+import { saveRecord } from './saveRecords';
 
-export type SettlementKey = Omit<Settlement, 'id'>;
-
-export function matchesSettlement(settlement: Settlement, key: SettlementKey): boolean {
-  const { holderId, sourceId, date } = settlement;
-  return holderId === key.holderId && sourceId === key.sourceId && date === key.date;
+export function removeSettlements(isRemoved: (settlement: Settlement) => boolean): PlanEdit {
+  return (plan) => {
+    const settlements = plan.settlements.filter((settlement) => !isRemoved(settlement));
+    return settlements.length === plan.settlements.length ? plan : { ...plan, settlements };
+  };
 }
 
-/** Adds or removes the settlement that `key` identifies. */
+export function addSettlement(key: SettlementKey, createId: () => string): PlanEdit {
+  return (plan) => {
+    if (hasSettlement(plan.settlements, key)) return plan;
+    return saveRecord('settlements', { id: createId(), ...key })(plan);
+  };
+}
+
 export function setSettled(
   key: SettlementKey,
   isSettled: boolean,
   createId: () => string,
 ): PlanEdit {
-  return (plan) => {
-    const others = plan.settlements.filter((settlement) => !matchesSettlement(settlement, key));
-    const wasSettled = others.length < plan.settlements.length;
-    if (wasSettled === isSettled) return plan;
-    return { ...plan, settlements: isSettled ? [...others, { id: createId(), ...key }] : others };
-  };
+  return isSettled
+    ? addSettlement(key, createId)
+    : removeSettlements((settlement) => matchesSettlement(settlement, key));
 }

@@ -2,7 +2,7 @@ import { COLLECTION_NAMES, listReferenceFields, toFieldValues } from '../collect
 import type { CollectionName, Collections, PlanRecord } from '../plan';
 import type { Violation } from './violation';
 
-export interface IntegrityViolation extends Violation {
+interface IntegrityViolation extends Violation {
   collection: CollectionName;
   record: PlanRecord;
 }

@@ -1,10 +1,10 @@
 import { addDays, type Day, type DayRange } from '../../domain/day';
-import { sumMoney, type Money } from '../../domain/money';
+import type { Money } from '../../domain/money';
 import type { Account } from '../../domain/records';
 import { getSettledDates, type ForecastContext } from '../context';
 import { filterByDate } from '../../domain/dayRange';
 import type { DebtProjection } from '../debts/projectDebt';
-import { guardExact } from '../math/exact';
+import { guardExact, sumExact } from '../math/exact';
 import type { Line, Lines } from '../series';
 import { sumDailyNets } from './dailyNets';
 import { createInterestTerms, type InterestTerms } from './interest';
@@ -26,7 +26,7 @@ function getOpeningBalance(context: ForecastContext, account: Account, start: Da
   const amounts = filterByDate(context.spendsByAccount.get(account.id) ?? [], range)
     .filter((spend) => !getSettledDates(context, account.id, spend.id).has(spend.date))
     .map((spend) => spend.amount);
-  return guardExact(account.balance - guardExact(sumMoney(amounts)));
+  return guardExact(account.balance - sumExact(amounts));
 }
 
 /** Totals by day the postings to `account` within `range`. `debts` must cover that range. */

@@ -1,9 +1,9 @@
 import { getLaterDay, type Day } from '../../domain/day';
-import { sumMoney, toMoney, type Money } from '../../domain/money';
+import { toMoney, type Money } from '../../domain/money';
 import type { Account } from '../../domain/records';
 import type { ForecastContext } from '../context';
 import { projectDebt, type DebtProjection } from '../debts/projectDebt';
-import { guardExact } from '../math/exact';
+import { sumExact } from '../math/exact';
 import { createSeries, mapLines, type BalanceSeries } from '../series';
 import { collectFlows, type AccountFlows } from './flows';
 import type { InterestPosting } from './interest';
@@ -63,5 +63,5 @@ export function sumInterestPaid(projection: AccountProjection, last: Day): Money
   const charges = projection.interestPostings
     .filter(({ date, amount, isSettled }) => date <= last && amount < 0 && !isSettled)
     .map(({ amount }) => -amount);
-  return guardExact(sumMoney(charges));
+  return sumExact(charges);
 }

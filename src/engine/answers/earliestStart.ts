@@ -3,7 +3,7 @@ import { findLargestInteger } from '../math/bisect';
 import { findFirstDayBelow, type DatedLine } from '../accounts/datedLine';
 
 /** A payment, or a series of equal payments, whose first date is to be chosen. */
-export interface StartSearch {
+interface StartSearch {
   readonly candidates: DayRange;
   readonly amount: number;
   readonly floor: number;
@@ -19,7 +19,7 @@ export interface StartSearch {
 function findLastRejectedStart(search: StartSearch, start: Day): Day | undefined {
   const { candidates, amount, floor, currentLine, runFrom } = search;
   const last = search.getLastDay(start);
-  // A day that cannot bear one payment rejects every start up to it, without a rerun.
+  // A day that one payment takes below `floor` rejects every start up to it, without a rerun.
   for (let day = last; day >= start; day--) {
     if (currentLine.values[day - currentLine.start]! - amount < floor) return day;
   }

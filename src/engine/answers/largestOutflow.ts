@@ -7,7 +7,7 @@ import type { LineName } from '../series';
 import { findLowPoint, runWithOutflow } from '../accounts/datedLine';
 
 /** One line of an account must close at or above `floor` on every day of `range`. */
-export interface BalanceConstraint {
+interface BalanceConstraint {
   readonly flows: AccountFlows;
   readonly lineName: LineName;
   readonly floor: number;

@@ -1,10 +1,10 @@
 import { getEarlierDay, type Day, type DayRange } from '../../domain/day';
 import { groupBy } from '../../domain/groupBy';
-import { scaleMoney, sumMoney, toMoney, type Money } from '../../domain/money';
+import { scaleMoney, toMoney, type Money } from '../../domain/money';
 import type { Plan } from '../../domain/plan';
 import type { Budget, Spend } from '../../domain/records';
 import { countDays, filterByDate } from '../../domain/dayRange';
-import { guardExact } from '../math/exact';
+import { guardExact, sumExact } from '../math/exact';
 import { getBudgetPeriod, getBudgetPeriodIndex } from './periods';
 
 export interface BudgetCard {
@@ -28,7 +28,7 @@ export interface BudgetCard {
 }
 
 function sumSpends(spends: readonly Spend[]): Money {
-  return guardExact(sumMoney(spends.map((spend) => spend.amount)));
+  return sumExact(spends.map((spend) => spend.amount));
 }
 
 /**

@@ -1,11 +1,11 @@
 import { getEarlierDay, type Day, type DayRange } from '../../domain/day';
 import { groupBy } from '../../domain/groupBy';
-import { ExactDecimal, sumMoney, type Money } from '../../domain/money';
+import { ExactDecimal, type Money } from '../../domain/money';
 import type { Plan } from '../../domain/plan';
 import type { Item, Spend } from '../../domain/records';
 import { filterByDate } from '../../domain/dayRange';
-import { guardExact } from '../math/exact';
 import { sortNewestFirst } from '../../domain/ordering';
+import { sumExact } from '../math/exact';
 import { groupChangesByItem, listOccurrences } from '../schedule/occurrences';
 
 export type SpendingEntry = { readonly date: Day; readonly amount: Money } & (
@@ -54,7 +54,7 @@ function listEntries(plan: SpendingRecords, today: Day, range: DayRange): Spendi
 }
 
 function sumEntries(entries: readonly SpendingEntry[]): Money {
-  return guardExact(sumMoney(entries.map((entry) => entry.amount)));
+  return sumExact(entries.map((entry) => entry.amount));
 }
 
 /** Apportions 100 among `amounts` by largest remainder. The earlier amount wins a tie. */

@@ -1,5 +1,6 @@
 import { addDays } from '../../domain/day';
 import { sumMoney, toMoney, type Money } from '../../domain/money';
+import { compareDates } from '../../domain/ordering';
 import type { Account } from '../../domain/records';
 import { listAccountPostings, type Posting } from '../accounts/postings';
 import { prepareAccount, projectDebtsPaidFrom, runAccount } from '../accounts/projectAccount';
@@ -56,16 +57,16 @@ export function getExpectedBalance(review: BalanceReview, answers: ReviewAnswers
   return toMoney(review.openingBalance - sumEntries(assumed) + sumEntries(included));
 }
 
-/** Lists what is due on the account's balanceDate or soon after, and could already have gone. */
+/** Lists what is due on the account's balanceDate or soon after, and can already have posted. */
 export function listUpcomingEntries(context: ForecastContext, account: Account): ReviewEntry[] {
   const range = { first: account.balanceDate, last: addDays(account.balanceDate, DUE_SOON_DAYS) };
   const debts = projectDebtsPaidFrom(context, account, range.last);
   const projection = runAccount(prepareAccount(context, account, range.last, debts));
-  const canGoEarly = ({ kind }: Posting) => kind !== 'spend' && kind !== 'interest';
+  const canPostEarly = ({ kind }: Posting) => kind !== 'spend' && kind !== 'interest';
   return listAccountPostings(context, projection, range, debts)
     .filter((posting) => posting.kind !== 'budgetShare')
-    .filter((posting) => posting.date === range.first || canGoEarly(posting))
-    .sort((first, second) => first.date - second.date)
+    .filter((posting) => posting.date === range.first || canPostEarly(posting))
+    .sort(compareDates)
     .map((posting) => ({
       key: JSON.stringify([posting.source.id, posting.date, account.id]),
       group: 'upcoming',

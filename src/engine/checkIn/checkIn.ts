@@ -1,6 +1,7 @@
 import type { Day } from '../../domain/day';
 import { groupBy } from '../../domain/groupBy';
 import { sumMoney, type Money } from '../../domain/money';
+import { compareDates } from '../../domain/ordering';
 import type { Plan } from '../../domain/plan';
 import type { Account } from '../../domain/records';
 import { collectFlows } from '../accounts/flows';
@@ -42,7 +43,7 @@ function getCheckIn(context: ForecastContext, account: Account): CheckIn {
   const amounts = [account.balance, ...postings.map((posting) => posting.amount)];
   return {
     account,
-    postings: mergeBudgetShares(postings).sort((a, b) => a.date - b.date),
+    postings: mergeBudgetShares(postings).sort(compareDates),
     suggestedBalance: projection.tooLargeFrom === undefined ? sumMoney(amounts) : undefined,
   };
 }

@@ -6,11 +6,11 @@ import {
   type Day,
   type DayRange,
 } from '../../domain/day';
-import { sumMoney, toMoney, type Money } from '../../domain/money';
+import { toMoney, type Money } from '../../domain/money';
 import { countDays, filterByDate } from '../../domain/dayRange';
 import { getDebtBalance, type DebtProjection } from '../debts/projectDebt';
 import type { DebtRow } from '../debts/simulateDebt';
-import { guardExact } from '../math/exact';
+import { sumExact } from '../math/exact';
 import type { Line } from '../series';
 
 /**
@@ -23,11 +23,11 @@ export function getAmountOwed(projection: DebtProjection, day: Day): Money {
 }
 
 export function sumAmountsOwed(projections: readonly DebtProjection[], day: Day): Money {
-  return guardExact(sumMoney(projections.map((projection) => getAmountOwed(projection, day))));
+  return sumExact(projections.map((projection) => getAmountOwed(projection, day)));
 }
 
 export function sumTotalInterest(projections: readonly DebtProjection[]): Money {
-  return guardExact(sumMoney(projections.map(({ totalInterest }) => totalInterest)));
+  return sumExact(projections.map(({ totalInterest }) => totalInterest));
 }
 
 export function listUpcomingRows({ rows, start }: DebtProjection): DebtRow[] {
@@ -38,7 +38,7 @@ export function listUpcomingRows({ rows, start }: DebtProjection): DebtRow[] {
 export function sumPaymentsWithinMonth(projections: readonly DebtProjection[], today: Day): Money {
   const range = { first: today, last: addDays(addMonths(today, 1), -1) };
   const rows = projections.flatMap((projection) => filterByDate(projection.rows, range));
-  return guardExact(sumMoney(rows.map(({ payment }) => payment)));
+  return sumExact(rows.map(({ payment }) => payment));
 }
 
 /** Totals the balances of each day of `range`, stopping where any becomes too large. */

@@ -16,7 +16,7 @@ export interface UnpaidFreePurchase {
 }
 
 /** The smallest monthly extra that clears a purchase while it is interest-free. */
-export interface ClearingPayment {
+interface ClearingPayment {
   readonly extra: Pick<DebtEvent, 'type' | 'amount' | 'date' | 'repeatMonthly' | 'until'>;
   /** The whole payment on `extra.date`, minimum included. */
   readonly firstPayment: Money;

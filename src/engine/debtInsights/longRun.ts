@@ -24,7 +24,7 @@ export function isOwedAtEnd({ payoff }: DebtProjection): boolean {
   return 'endBalance' in payoff && payoff.endBalance > 0;
 }
 
-export interface LongRunPayoff {
+interface LongRunPayoff {
   readonly date: Day;
   readonly totalInterest: Money;
 }

@@ -2,6 +2,7 @@ import { addDays, type Day } from '../../domain/day';
 import { getPaymentRule } from '../../domain/debts/debtTerms';
 import { findById, type Plan } from '../../domain/plan';
 import type { Debt } from '../../domain/records';
+import { isSameBalance } from '../../domain/settlements';
 import { createContext } from '../context';
 import { getDebtBalance, projectDebt } from '../debts/projectDebt';
 
@@ -20,8 +21,7 @@ function hasNewTerms(previous: Debt, edited: Debt): boolean {
  */
 export function rebaseChangedTerms(plan: Plan, edited: Debt, today: Day): Debt | undefined {
   const previous = findById(plan.debts, edited.id);
-  if (!previous || !hasNewTerms(previous, edited)) return undefined;
-  if (previous.balance !== edited.balance || previous.balanceDate !== edited.balanceDate) {
+  if (!previous || !hasNewTerms(previous, edited) || !isSameBalance(previous, edited)) {
     return undefined;
   }
   const yesterday = addDays(today, -1);

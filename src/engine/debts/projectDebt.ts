@@ -1,9 +1,9 @@
 import { addDays, getLaterDay, type Day, type DayRange } from '../../domain/day';
-import { sumMoney, toMoney, type Money } from '../../domain/money';
+import { toMoney, type Money } from '../../domain/money';
 import type { Debt, DebtEvent } from '../../domain/records';
 import { getSettledDates, type ForecastContext } from '../context';
 import { countDays, filterByDate } from '../../domain/dayRange';
-import { guardExact } from '../math/exact';
+import { sumExact } from '../math/exact';
 import type { Line } from '../series';
 import type { InterestFreePart } from './ledger';
 import { getPayoff, type Payoff } from './payoff';
@@ -42,7 +42,7 @@ function expandSteps(steps: readonly BalanceStep[], range: DayRange): Line {
 
 /** Sums the interest that posts within `range`. */
 export function sumDebtInterest(rows: readonly DebtRow[], range: DayRange): Money {
-  return guardExact(sumMoney(filterByDate(rows, range).map((row) => row.interest)));
+  return sumExact(filterByDate(rows, range).map((row) => row.interest));
 }
 
 /**

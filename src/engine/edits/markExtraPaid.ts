@@ -32,7 +32,7 @@ export function markExtraPaid(extra: PendingExtra, today: Day, createId: () => s
       .filter((question) => question.isIncludedByDefault)
       .map((question) => question.sourceId);
     return composeEdits(
-      saveDebt(restated, [...includedIds, extra.event.id], { today, createId }),
+      saveDebt(restated, [...includedIds, extra.event.id], today, createId),
       ...paidEvents.map(({ id, date }) => includeInBalance(restated, id, date, createId)),
     )(plan);
   };

@@ -2,9 +2,10 @@ import { addDays, type Day } from '../../domain/day';
 import { composeEdits } from '../../domain/edits/composeEdits';
 import { overrideOccurrence, type OccurrenceKey } from '../../domain/edits/overrideOccurrence';
 import { saveRecord } from '../../domain/edits/saveRecords';
-import { matchesSettlement, setSettled } from '../../domain/edits/setSettled';
-import { findById, type Plan, type PlanEdit } from '../../domain/plan';
+import { addSettlement } from '../../domain/edits/setSettled';
+import { findById, usesAccount, type Plan, type PlanEdit } from '../../domain/plan';
 import type { Item } from '../../domain/records';
+import { hasSettlement } from '../../domain/settlements';
 import {
   groupChangesByItem,
   listOccurrences,
@@ -47,17 +48,15 @@ function carrySettlements(
   moved: Item,
   createId: () => string,
 ): PlanEdit[] {
-  const legs = plan.accounts.filter(({ id }) => id === item.accountId || id === item.toAccountId);
-  return legs
-    .filter(({ id, balanceDate }) => {
-      const key = { holderId: id, sourceId: item.id, date };
-      return (
+  return plan.accounts
+    .filter(({ id }) => usesAccount(item, id))
+    .filter(
+      ({ id: holderId, balanceDate }) =>
         date < balanceDate ||
-        plan.settlements.some((settlement) => matchesSettlement(settlement, key))
-      );
-    })
-    .map(({ id }) =>
-      setSettled({ holderId: id, sourceId: moved.id, date: moved.start }, true, createId),
+        hasSettlement(plan.settlements, { holderId, sourceId: item.id, date }),
+    )
+    .map(({ id: holderId }) =>
+      addSettlement({ holderId, sourceId: moved.id, date: moved.start }, createId),
     );
 }
 

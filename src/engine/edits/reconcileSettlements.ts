@@ -1,4 +1,4 @@
-import { findById, type PlanEdit } from '../../domain/plan';
+import { findById, usesAccount, type PlanEdit } from '../../domain/plan';
 import type { Debt, Item, Settlement } from '../../domain/records';
 import { findMovedDate, includesDate, type DateLister } from '../schedule/movedDates';
 import { listOccurrences } from '../schedule/occurrences';
@@ -11,16 +11,12 @@ function createDateLister(source: Source): DateLister {
   return (range) => listOccurrences(source, [], range).map((occurrence) => occurrence.date);
 }
 
-function postsTo(source: Source, accountId: string): boolean {
-  return source.accountId === accountId || source.toAccountId === accountId;
-}
-
 function coversPosting({ holderId, date }: Settlement, source: Source): boolean {
-  return postsTo(source, holderId) && includesDate(createDateLister(source), date);
+  return usesAccount(source, holderId) && includesDate(createDateLister(source), date);
 }
 
 function findMovedHolderId(before: Source, after: Source, holderId: string): string | undefined {
-  if (postsTo(after, holderId)) return holderId;
+  if (usesAccount(after, holderId)) return holderId;
   return holderId === before.accountId ? after.accountId : after.toAccountId;
 }
 

@@ -2,6 +2,7 @@ import { composeEdits } from '../../domain/edits/composeEdits';
 import { saveRecord } from '../../domain/edits/saveRecords';
 import { findById, type Plan, type PlanEdit } from '../../domain/plan';
 import type { Account } from '../../domain/records';
+import { isSameBalance } from '../../domain/settlements';
 import {
   listUpcomingEntries,
   type ReviewAnswers,
@@ -12,8 +13,7 @@ import { settleEntries } from './confirmBalances';
 
 /** Lists what the balance of an edited `account` may include; nothing if that is unchanged. */
 export function listNewBalanceEntries(plan: Plan, account: Account): ReviewEntry[] {
-  const stored = findById(plan.accounts, account.id);
-  if (stored?.balance === account.balance && stored.balanceDate === account.balanceDate) return [];
+  if (isSameBalance(findById(plan.accounts, account.id), account)) return [];
   return listUpcomingEntries(createContext(plan, account.balanceDate), account);
 }
 

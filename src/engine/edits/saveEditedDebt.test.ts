@@ -11,9 +11,7 @@ test.each([{ paymentDay: 18 }, { accountId: 'savings' }])(
       debts: [buildDebt()],
       settlements: [buildSettlement({ sourceId: 'debt', date: '2027-01-15' })],
     });
-    const view = projectView(
-      saveEditedDebt(buildDebt(fields), [], { today: TODAY, createId })(plan),
-    );
+    const view = projectView(saveEditedDebt(buildDebt(fields), [], TODAY, createId)(plan));
     expect(readBalances(view, '2027-01-31', '2027-02-28')).toEqual(['1500.00', '1400.00']);
   },
 );

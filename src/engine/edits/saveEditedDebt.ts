@@ -1,5 +1,5 @@
 import { getEarlierDay, type Day } from '../../domain/day';
-import { saveDebt, type EditEnvironment } from '../../domain/edits/saveDebt';
+import { saveDebt } from '../../domain/edits/saveDebt';
 import { findById, type Plan, type PlanEdit } from '../../domain/plan';
 import type { Account, Debt } from '../../domain/records';
 import { createContext, getSettledDates } from '../context';
@@ -28,11 +28,12 @@ export function findUnconfirmedPayer(plan: Plan, edited: Debt, today: Day): Acco
 export function saveEditedDebt(
   debt: Debt,
   includedIds: readonly string[],
-  environment: EditEnvironment,
+  today: Day,
+  createId: () => string,
 ): PlanEdit {
   return (plan) => {
     const stored = findById(plan.debts, debt.id);
     const reconciledPlan = stored ? reconcileSettlements(stored, debt)(plan) : plan;
-    return saveDebt(debt, includedIds, environment)(reconciledPlan);
+    return saveDebt(debt, includedIds, today, createId)(reconciledPlan);
   };
 }

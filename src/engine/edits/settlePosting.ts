@@ -1,9 +1,10 @@
 import { composeEdits } from '../../domain/edits/composeEdits';
 import { saveRecords } from '../../domain/edits/saveRecords';
-import { matchesSettlement, setSettled, type SettlementKey } from '../../domain/edits/setSettled';
+import { setSettled } from '../../domain/edits/setSettled';
 import { sumMoney, toMoney, type Money } from '../../domain/money';
 import type { Plan, PlanEdit } from '../../domain/plan';
 import type { Account } from '../../domain/records';
+import { hasSettlement, type SettlementKey } from '../../domain/settlements';
 import type { Posting } from '../accounts/postings';
 import { projectDebtsPaidFrom } from '../accounts/projectAccount';
 import { listPostingStreams } from '../accounts/streams';
@@ -39,9 +40,7 @@ export function listAdjustedAccounts(plan: Plan, posting: Posting): Account[] {
       ? [posting.source.accountId, posting.source.toAccountId]
       : [posting.accountId];
   const isSettledIn = (holderId: string) =>
-    plan.settlements.some((settlement) =>
-      matchesSettlement(settlement, getSettlementKey(posting, holderId)),
-    );
+    hasSettlement(plan.settlements, getSettlementKey(posting, holderId));
   return plan.accounts
     .filter(({ id, archived }) => legIds.includes(id) && !archived)
     .filter(({ id, balanceDate }) => balanceDate <= posting.date && isSettledIn(id) === wasSettled)

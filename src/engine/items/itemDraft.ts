@@ -1,6 +1,7 @@
 import { composeEdits } from '../../domain/edits/composeEdits';
 import { saveRecord } from '../../domain/edits/saveRecords';
-import { findById, type Plan, type PlanEdit } from '../../domain/plan';
+import { addSettlement } from '../../domain/edits/setSettled';
+import { findById, usesAccount, type Plan, type PlanEdit } from '../../domain/plan';
 import type { Account, Item, ItemChange } from '../../domain/records';
 import { reconcileSettlements } from '../edits/reconcileSettlements';
 import { listOccurrences } from '../schedule/occurrences';
@@ -24,7 +25,7 @@ export function listSettleableAccounts(plan: Plan, item: Item): Account[] {
   if (item.scenarioId !== undefined || findById(plan.items, item.id)) return [];
   return plan.accounts.filter(
     ({ id, balanceDate }) =>
-      (id === item.accountId || id === item.toAccountId) &&
+      usesAccount(item, id) &&
       listOccurrences(item, [], { first: balanceDate, last: balanceDate }).length > 0,
   );
 }
@@ -44,7 +45,7 @@ export function saveItemDraft(draft: ItemDraft, createId: () => string): PlanEdi
     const settlementEdits = listSettleableAccounts(plan, item)
       .filter((account) => settledAccountIds.includes(account.id))
       .map(({ id: holderId, balanceDate: date }) =>
-        saveRecord('settlements', { id: createId(), holderId, sourceId: item.id, date }),
+        addSettlement({ holderId, sourceId: item.id, date }, createId),
       );
     return composeEdits(
       saveRecord('items', item),

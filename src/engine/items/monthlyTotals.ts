@@ -1,8 +1,8 @@
 import { addDays, addMonths } from '../../domain/day';
-import { scaleMoney, sumMoney, type Money } from '../../domain/money';
+import { scaleMoney, type Money } from '../../domain/money';
 import type { Item } from '../../domain/records';
 import { filterByDate } from '../../domain/dayRange';
-import { guardExact } from '../math/exact';
+import { sumExact } from '../math/exact';
 import type { Projection } from '../projectPlan';
 import { listOccurrences } from '../schedule/occurrences';
 
@@ -30,8 +30,7 @@ export function getMonthlyTotals(projection: Projection): Record<Item['direction
     .filter(({ debt }) => accountIds.includes(debt.accountId))
     .flatMap(({ rows }) => filterByDate(rows, range))
     .map((row) => row.payment);
-  const getAverage = (amounts: Money[]) =>
-    scaleMoney(guardExact(sumMoney(amounts)), 1, MONTH_COUNT);
+  const getAverage = (amounts: Money[]) => scaleMoney(sumExact(amounts), 1, MONTH_COUNT);
   return {
     in: getAverage(listAmounts('in')),
     out: getAverage(listAmounts('out').concat(debtPayments)),

@@ -1,21 +1,18 @@
-import { addDays, addMonths, getEarlierDay, getLaterDay, type Day } from '../../domain/day';
+import { addMonths, getEarlierDay, getLaterDay, type Day } from '../../domain/day';
 import { getHorizonEnd, type Horizon } from '../../domain/horizon';
-import { toMoney } from '../../domain/money';
 import { findById } from '../../domain/plan';
 import type { Account, Item } from '../../domain/records';
+import { findLowPoint, getDatedLine } from '../accounts/datedLine';
 import { prepareAccount, runAccount } from '../accounts/projectAccount';
 import type { ForecastContext } from '../context';
-import { findMinimumIndex } from '../math/lineSearch';
 import { listUpcoming } from './itemStatus';
 
 const PREVIEW_DATE_COUNT = 3;
 
-function findLowPoint(context: ForecastContext, account: Account, last: Day) {
+function projectLowPoint(context: ForecastContext, account: Account, last: Day) {
   if (account.archived || account.balanceDate > last) return undefined;
-  const { start, expected } = runAccount(prepareAccount(context, account, last));
-  const index = findMinimumIndex(expected);
-  if (index < 0) return undefined;
-  return { date: addDays(start, index), balance: toMoney(expected[index]!) };
+  const series = runAccount(prepareAccount(context, account, last));
+  return findLowPoint(getDatedLine(series, 'expected'), { first: series.start, last });
 }
 
 /**
@@ -39,8 +36,8 @@ export function previewItem(
     account,
     occurrences,
     last,
-    lowPoint: account && findLowPoint(after, account, last),
-    previousLowPoint: account && findLowPoint(before, account, last),
+    lowPoint: account && projectLowPoint(after, account, last),
+    previousLowPoint: account && projectLowPoint(before, account, last),
   };
 }
 

@@ -2,6 +2,7 @@ import {
   ExactDecimal,
   roundToMoney,
   scaleMoney,
+  sumMoney,
   toMoney,
   type Money,
   type Rate,
@@ -15,6 +16,10 @@ const DAYS_PER_YEAR = 365;
 /** Replaces a value beyond MAX_EXACT with NaN, which propagates to every figure derived from it. */
 export function guardExact(minorUnits: number): Money {
   return toMoney(Math.abs(minorUnits) <= MAX_EXACT ? minorUnits : NaN);
+}
+
+export function sumExact(amounts: readonly number[]): Money {
+  return guardExact(sumMoney(amounts));
 }
 
 export type RateCalculator = (minorUnits: number) => Money;

@@ -6,7 +6,7 @@ import { sumTotalInterest } from '../debtInsights/balances';
 import { getFinalPayoffDate, getLongRunEnd } from '../debtInsights/longRun';
 import type { DebtProjection } from '../debts/projectDebt';
 import { compareIds } from '../../domain/ordering';
-import { buildSchedule, type PayoffSchedule } from './buildSchedule';
+import { buildPayoffSchedule, type PayoffSchedule } from './buildPayoffSchedule';
 import { createPayoffScope } from './participants';
 import { STRATEGIES } from './strategies';
 
@@ -47,7 +47,7 @@ export function comparePlans(
   const baselines = scope.participants.map(({ baseline }) => baseline);
   return {
     minimums: summariseSchedule({ extras: [], debts: baselines }, today),
-    snowball: summariseSchedule(buildSchedule(scope, 'snowball', monthlyExtra), today),
-    avalanche: summariseSchedule(buildSchedule(scope, 'avalanche', monthlyExtra), today),
+    snowball: summariseSchedule(buildPayoffSchedule(scope, 'snowball', monthlyExtra), today),
+    avalanche: summariseSchedule(buildPayoffSchedule(scope, 'avalanche', monthlyExtra), today),
   };
 }

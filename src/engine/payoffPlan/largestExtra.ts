@@ -4,7 +4,7 @@ import type { Debt } from '../../domain/records';
 import { findLargestInteger } from '../math/bisect';
 import { hasPayingAccount } from '../debtInsights/warnings';
 import type { Projection } from '../projectPlan';
-import { buildSchedule } from './buildSchedule';
+import { buildPayoffSchedule } from './buildPayoffSchedule';
 import { createPayoffScope } from './participants';
 import {
   createPayerProjector,
@@ -77,7 +77,7 @@ export function findLargestExtra(
   const scope = createPayoffScope(projection, debts, { first: start, last });
   const projectPayers = createPayerProjector(projection, debts, start);
   function runTrial(monthlyExtra: number): Trial {
-    const schedule = buildSchedule(scope, strategy, monthlyExtra);
+    const schedule = buildPayoffSchedule(scope, strategy, monthlyExtra);
     const lines = projectPayers(schedule.debts);
     return { amount: schedule.largestExtraUsed, lines, shortfall: findFirstShortfall(lines) };
   }

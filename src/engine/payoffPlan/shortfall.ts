@@ -1,4 +1,5 @@
 import { addDays, getLaterDay, type Day } from '../../domain/day';
+import { compareDates } from '../../domain/ordering';
 import type { Account, Debt } from '../../domain/records';
 import { prepareAccount } from '../accounts/projectAccount';
 import { runLine, type AddedPosting } from '../accounts/runLine';
@@ -77,7 +78,5 @@ function findLineShortfall({
 }
 
 export function findFirstShortfall(lines: readonly PayerLine[]): Shortfall | undefined {
-  return lines
-    .flatMap((line) => findLineShortfall(line) ?? [])
-    .sort((first, second) => first.date - second.date)[0];
+  return lines.flatMap((line) => findLineShortfall(line) ?? []).sort(compareDates)[0];
 }

@@ -1,9 +1,10 @@
 import { getHorizonEnd, type Horizon } from '../../domain/horizon';
-import { sumMoney, toMoney, type Money } from '../../domain/money';
+import { toMoney, type Money } from '../../domain/money';
+import { compareDates } from '../../domain/ordering';
 import { sumInterestPaid } from '../accounts/projectAccount';
+import { sumExact } from '../math/exact';
 import { getCallouts, type BalancePoint } from '../views/callouts';
 import { sumDebtInterest, type DebtProjection } from '../debts/projectDebt';
-import { guardExact } from '../math/exact';
 import { getBalances } from '../series';
 import type { ForecastView } from '../views/view';
 
@@ -27,7 +28,7 @@ export function getScenarioOutcome(view: ForecastView, horizon: Horizon): Scenar
   const { lowest, belowZero, pastLimit } = getCallouts(view, horizon);
   const [firstShort] = [belowZero.expected, pastLimit.expected]
     .filter((point) => point !== undefined)
-    .sort((a, b) => a.date - b.date);
+    .sort(compareDates);
   const interestAmounts = [
     ...view.accounts.map((account) => sumInterestPaid(account, last)),
     ...debts.map((debt) =>
@@ -40,7 +41,7 @@ export function getScenarioOutcome(view: ForecastView, horizon: Horizon): Scenar
     endBalance: isTooLarge(view)
       ? toMoney(NaN)
       : lowest.expected && getBalances(view, last)?.expected,
-    interestPaid: guardExact(sumMoney(interestAmounts)),
+    interestPaid: sumExact(interestAmounts),
     debts,
   };
 }

@@ -4,7 +4,7 @@ import type { Item, ItemChange } from '../../domain/records';
 import { createChangeFinder } from './changes';
 
 /** Consecutive occurrences of an item that have the same amounts. */
-export interface AmountRun {
+interface AmountRun {
   readonly scheduledDates: readonly Day[];
   /** The expected amount before rises: the item's own, or that of the change in force. */
   readonly amount: Money;

@@ -133,9 +133,9 @@ export function listNextOccurrences(
  * `end` that stops the schedule there. Ignores the current `end`. Undefined beyond MAX_DAY.
  */
 export function findNthPaymentDate(schedule: Schedule, paymentCount: number): Day | undefined {
-  const endless = { ...schedule, end: undefined };
+  const unbounded = { ...schedule, end: undefined };
   const days = takeFirst(paymentCount, { first: schedule.start, last: MAX_DAY }, (range) =>
-    listScheduledDays(endless, range),
+    listScheduledDays(unbounded, range),
   );
   return days[paymentCount - 1];
 }

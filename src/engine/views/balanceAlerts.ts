@@ -10,7 +10,7 @@ export type Breach = 'pastLimit' | 'belowZero';
 export const ALERT_LEVELS = ['pastLimit', 'belowZero', 'atRisk'] as const;
 export type AlertLevel = (typeof ALERT_LEVELS)[number];
 
-export interface BalanceAlert {
+interface BalanceAlert {
   readonly account: Account;
   readonly level: AlertLevel;
   readonly breach: Breach;

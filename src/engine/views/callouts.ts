@@ -91,8 +91,8 @@ function getLimitBalance({ account }: Segment): number | undefined {
 function findCrossing(segment: Segment, target: Money): TargetCrossing | undefined {
   const index = findIndexAtLeast(segment.line, target);
   if (index < 0) return undefined;
-  const relapse = getPoint(segment, findIndexBelow(segment.line, target, index));
-  return { date: addDays(segment.start, index), fallsBelowDate: relapse?.date };
+  const nextPointBelow = getPoint(segment, findIndexBelow(segment.line, target, index));
+  return { date: addDays(segment.start, index), fallsBelowDate: nextPointBelow?.date };
 }
 
 /** Reads the callouts of `view` from its closing balances. The earliest date wins a tie. */

@@ -1,5 +1,6 @@
 import type { Day, DayRange } from '../../domain/day';
 import type { Money } from '../../domain/money';
+import { compareDates } from '../../domain/ordering';
 import type { Account } from '../../domain/records';
 import { listAccountPostings, type Posting } from '../accounts/postings';
 import { getBalances, type Lines } from '../series';
@@ -45,7 +46,7 @@ export function listPostings(view: ForecastView, range: DayRange): Posting[] {
   const postings = view.accounts.flatMap((account) =>
     listAccountPostings(projection, account, range, projection.debts),
   );
-  return mergeInternalTransfers(postings).sort((a, b) => a.date - b.date);
+  return mergeInternalTransfers(postings).sort(compareDates);
 }
 
 /** Itemises one day, or returns undefined if `view` has no balance on it. */

@@ -50,6 +50,6 @@ export function getOpeningBalance(view: ForecastView, day: Day): Money {
 export function getNetCashflow(view: ForecastView, day: Day): Money | undefined {
   const closing = view.expected[day - view.start];
   if (closing === undefined) return undefined;
-  const joined = sumMoney(listJoiningAccounts(view, day).map((joiner) => joiner.openingBalance));
+  const joined = sumMoney(listJoiningAccounts(view, day).map((account) => account.openingBalance));
   return guardExact(closing - (getOpeningBalance(view, day) + joined));
 }

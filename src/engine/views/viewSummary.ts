@@ -1,8 +1,8 @@
 import { addDays, getEarlierDay, type DayRange } from '../../domain/day';
 import { getHorizonEnd, type Horizon } from '../../domain/horizon';
-import { sumMoney, toMoney, type Money } from '../../domain/money';
+import { toMoney, type Money } from '../../domain/money';
 import { countDays, intersectRanges } from '../../domain/dayRange';
-import { guardExact } from '../math/exact';
+import { sumExact } from '../math/exact';
 import { findMinimumIndex } from '../math/lineSearch';
 import { getSeriesRange } from '../series';
 import { getNetCashflow, type ForecastView } from './view';
@@ -24,7 +24,7 @@ export function getHorizonRange(view: ForecastView, horizon: Horizon): DayRange 
 export function getStartingBalance(view: ForecastView): Money {
   const { first } = getViewRange(view);
   const startedAccounts = view.accounts.filter(({ start }) => start === first);
-  return guardExact(sumMoney(startedAccounts.map(({ openingBalance }) => openingBalance)));
+  return sumExact(startedAccounts.map(({ openingBalance }) => openingBalance));
 }
 
 /** Summarises the expected line over `range`, or returns undefined if it has no balance there. */
@@ -34,7 +34,7 @@ export function summariseRange(view: ForecastView, range: DayRange) {
   const line = view.expected.subarray(days.first - view.start, days.last - view.start + 1);
   const nets = Array.from(line, (_, index) => getNetCashflow(view, addDays(days.first, index))!);
   return {
-    net: guardExact(sumMoney(nets)),
+    net: sumExact(nets),
     lowestBalance: toMoney(line[findMinimumIndex(line)]!),
     closingBalance: toMoney(line[line.length - 1]!),
   };

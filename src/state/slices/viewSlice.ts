@@ -2,7 +2,7 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { Horizon } from '../../domain/horizon';
 import { dataLoaded } from './storageSlice';
 
-/** What the user is looking at. It is not saved, so each launch opens on the baseline. */
+/** The current selection. It is not saved, so each launch opens on the baseline. */
 interface ViewState {
   /** Undefined for the combined view. */
   accountId?: string;

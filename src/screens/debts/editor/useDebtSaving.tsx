@@ -28,7 +28,7 @@ export function useDebtSaving(onSaved: () => void) {
 
   function commitDebt(debt: Debt, includedIds: readonly string[]) {
     closePrompt();
-    const edit = saveEditedDebt(debt, includedIds, { today: store.getState().today, createId });
+    const edit = saveEditedDebt(debt, includedIds, store.getState().today, createId);
     if (applyEdit(edit, { message: t('debtEditor.saved'), isUndoable: true })) onSaved();
   }
 

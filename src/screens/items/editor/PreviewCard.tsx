@@ -65,7 +65,9 @@ function LowPointRow({ preview, scenarioId }: Omit<PreviewCardProps, 'item'>) {
         value={formatMoney(lowPoint.balance)}
         valueTone={getBalanceTone(lowPoint.balance)}
         valueCaption={
-          isUnchanged ? t('items.preview.unchanged') : t('items.preview.was', previousLowPoint)
+          isUnchanged
+            ? t('items.preview.unchanged')
+            : t('items.preview.was', { ...previousLowPoint })
         }
       />
       <Text size={12} tone="secondary">

@@ -1,3 +1,4 @@
+import { compareDates } from '../../domain/ordering';
 import type { DebtEvent } from '../../domain/records';
 import type { DebtProjection } from '../debts/projectDebt';
 import type { PayoffScope } from './participants';
@@ -15,7 +16,7 @@ export interface PayoffSchedule {
  * Spends `monthlyExtra` and the payments of cleared debts, each month, as `strategy` directs.
  * `largestExtraUsed` is the most of `monthlyExtra` that any month spends.
  */
-export function buildSchedule(
+export function buildPayoffSchedule(
   scope: PayoffScope,
   strategy: Strategy,
   monthlyExtra: number,
@@ -32,7 +33,7 @@ export function buildSchedule(
     largestExtraUsed = Math.max(largestExtraUsed, monthlyExtra - unallocated);
   }
   return {
-    extras: debts.flatMap((debt) => debt.listExtras()).sort((a, b) => a.date - b.date),
+    extras: debts.flatMap((debt) => debt.listExtras()).sort(compareDates),
     debts: debts.map((debt) => debt.projection),
     largestExtraUsed,
   };
