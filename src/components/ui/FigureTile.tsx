@@ -41,7 +41,7 @@ export function FigureTile(props: FigureTileProps) {
         {value}
       </FittedText>
       {captions.map((caption, index) => (
-        <Text key={index} size={12} tone="secondary" numberOfLines={3}>
+        <Text key={index} size={12} tone="secondary" numberOfLines={5}>
           {caption}
         </Text>
       ))}

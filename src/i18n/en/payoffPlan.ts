@@ -23,9 +23,8 @@ export const payoffPlan = {
   headline: {
     allDebts: '{{amount, money}} extra a month could clear your debts by',
     someDebts: '{{amount, money}} extra a month could clear the included debts by',
-    allDebtsNoExtra:
-      'Just rolling each finished payment on to the next debt could clear them all by',
-    someDebtsNoExtra: 'Just rolling each finished payment on could clear the included debts by',
+    allDebtsNoExtra: 'With nothing extra, this plan could clear your debts by',
+    someDebtsNoExtra: 'With nothing extra, this plan could clear the included debts by',
     never: 'With {{amount, money}} extra a month, clearing these debts would take',
     saving: 'About {{amount, money}} less interest than minimums only',
     endless: 'Minimums only would take over 50 years',

@@ -6,12 +6,14 @@ import { RowContainer } from '../../../components/ui/RowContainer';
 import type { DebtRow } from '../../../engine/debts/simulateDebt';
 import { useFormat } from '../../../i18n/format';
 
+/** The largest scale at which four columns stay apart on the narrowest phone. */
+const MAX_TABLE_FONT_SCALE = 1.2;
 const COLUMNS = ['date', 'interest', 'payment', 'balance'] as const;
 const COLUMN_PROPS = {
   date: { className: 'w-[27%]', capacity: 12 },
-  interest: { className: 'w-[22%] text-right', capacity: 9 },
-  payment: { className: 'w-[23%] text-right', capacity: 9 },
-  balance: { className: 'w-[28%] text-right', capacity: 11 },
+  interest: { className: 'w-[22%] pl-1 text-right', capacity: 9 },
+  payment: { className: 'w-[23%] pl-1 text-right', capacity: 9 },
+  balance: { className: 'w-[28%] pl-1 text-right', capacity: 11 },
 };
 
 /** Hidden from screen readers, since each row names its own figures. */
@@ -23,6 +25,7 @@ export function ScheduleHeader() {
         <FittedText
           key={column}
           {...COLUMN_PROPS[column]}
+          maxFontSizeMultiplier={MAX_TABLE_FONT_SCALE}
           size={12}
           weight="medium"
           tone="secondary"
@@ -52,6 +55,7 @@ export const ScheduleRow = memo(function ScheduleRow({ row }: { row: DebtRow }) 
         <FittedText
           key={column}
           {...COLUMN_PROPS[column]}
+          maxFontSizeMultiplier={MAX_TABLE_FONT_SCALE}
           size={13}
           weight={column === 'balance' ? 'medium' : 'regular'}
         >
