@@ -2,31 +2,9 @@ import { buildPlan } from '../builders';
 import { readFixture } from '../support/csv';
 import { uploadCsv } from './support/csvFiles';
 import { expect, test } from './support/fixtures';
+import { callObjectStore, restartWithStoredValue, ROOT_KEY } from './support/storage';
 
-const ROOT_KEY = 'persist:tideline';
 const ACCOUNTS_KEY = 'chunk:1:accounts:0';
-
-/** Calls a method of the IndexedDB object store behind AsyncStorage. */
-function callObjectStore(page, method, ...args) {
-  return page.evaluate(
-    (call) =>
-      new Promise((resolve) => {
-        const connection = indexedDB.open('tideline');
-        connection.onsuccess = () => {
-          const [storeName] = connection.result.objectStoreNames;
-          const transaction = connection.result.transaction(storeName, 'readwrite');
-          const request = transaction.objectStore(storeName)[call.method](...call.args);
-          transaction.oncomplete = () => resolve(request.result);
-        };
-      }),
-    { method, args },
-  );
-}
-
-async function restartWithStoredValue(page, key, value) {
-  await callObjectStore(page, 'put', value, key);
-  await page.reload();
-}
 
 async function restartAfterRecoveryCommit(page) {
   await expect.poll(() => callObjectStore(page, 'get', ROOT_KEY)).toContain('corruptRoot');
