@@ -16,7 +16,7 @@ test('acceptance 5: 150 of 300 logged on day 10 of 30 projects 450', async ({ ap
     'Spent£150.00',
     'Remaining£150.00',
     'Daily allowance£7.1421 days left',
-    'Projected£450.00+£150.00 over',
+    'Projected£450.00+\u2060£150.00 over',
   ]);
 });
 
