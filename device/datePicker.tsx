@@ -1,6 +1,7 @@
 import DateTimePicker, { type AndroidNativeProps } from '@react-native-community/datetimepicker';
-import { useCallback, useEffect, useRef } from 'react';
+import { useCallback } from 'react';
 import { Platform } from 'react-native';
+import { useLatest } from '../src/components/hooks/useLatest';
 import { fromLocalDate, MAX_DAY, MIN_DAY, toLocalDate } from '../src/domain/day';
 import type { DatePickerProps, DatePickerService } from '../src/services/platformViews';
 
@@ -8,10 +9,7 @@ const DATE_LIMITS = { minimumDate: toLocalDate(MIN_DAY), maximumDate: toLocalDat
 
 function AndroidDatePicker({ value, weekStart, onChange, onCancel }: DatePickerProps) {
   // The dialog resets its selection to `value` whenever a handler's identity changes.
-  const handlers = useRef({ onChange, onCancel });
-  useEffect(() => {
-    handlers.current = { onChange, onCancel };
-  });
+  const handlers = useLatest({ onChange, onCancel });
   const handleValueChange = useCallback(
     (_event: unknown, date: Date) => handlers.current.onChange(fromLocalDate(date)),
     [],
