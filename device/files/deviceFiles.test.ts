@@ -28,7 +28,7 @@ const disk = new Map();
 const listCachedPaths = () => [...disk.keys()].filter((path) => path.startsWith('/app cache/'));
 const readFileUri = (uri) => disk.get(decodeURI(new URL(uri).pathname));
 
-function offerDocument(bytes, size = bytes.length) {
+function mockPickedDocument(bytes, size = bytes.length) {
   disk.set(DOCUMENT_URI, bytes);
   pick.mockResolvedValue([{ uri: DOCUMENT_URI, name: FILE.name, size }]);
 }
@@ -65,13 +65,13 @@ beforeEach(() => {
 
 describe('pickFile', () => {
   it('reads UTF-8 and leaves no copy', async () => {
-    offerDocument(Buffer.from(FILE.text));
+    mockPickedDocument(Buffer.from(FILE.text));
     expect(await deviceFiles.pickFile(MAX_BYTES)).toEqual({ status: 'read', ...FILE });
     expect(listCachedPaths()).toEqual([]);
   });
 
   it.each(['latin1', 'utf16le'])('refuses %s', async (encoding) => {
-    offerDocument(Buffer.from('Café,£5', encoding));
+    mockPickedDocument(Buffer.from('Café,£5', encoding));
     expect(await deviceFiles.pickFile(MAX_BYTES)).toEqual({ status: 'notUtf8', name: FILE.name });
   });
 
@@ -81,19 +81,19 @@ describe('pickFile', () => {
     ['ios', MAX_BYTES + 1],
   ])('does not read or keep an oversized file on %s, reported as %s bytes', async (os, size) => {
     Platform.OS = os;
-    offerDocument(Buffer.alloc(MAX_BYTES + 1), size);
+    mockPickedDocument(Buffer.alloc(MAX_BYTES + 1), size);
     expect(await deviceFiles.pickFile(MAX_BYTES)).toMatchObject({ status: 'fileTooLarge' });
     expect(NativeModules.RNFSManager.readFile).not.toHaveBeenCalled();
     expect(listCachedPaths()).toEqual([]);
   });
 
   it('reads an empty file as empty text', async () => {
-    offerDocument(Buffer.alloc(0));
+    mockPickedDocument(Buffer.alloc(0));
     expect(await deviceFiles.pickFile(MAX_BYTES)).toMatchObject({ status: 'read', text: '' });
   });
 
   it('does not mistake an I/O error for another encoding', async () => {
-    offerDocument(Buffer.from(FILE.text));
+    mockPickedDocument(Buffer.from(FILE.text));
     NativeModules.RNFSManager.readFile.mockRejectedValue({ code: 'ENOENT' });
     await expect(deviceFiles.pickFile(MAX_BYTES)).rejects.toEqual({ code: 'ENOENT' });
   });

@@ -21,7 +21,7 @@ const SETTINGS_KEY = 'chunk:1:settings:0';
 const NEW_ACCOUNTS = [buildAccount({ name: 'New account' })];
 
 /** Opens DATA with some stored values replaced, or removed where the replacement is undefined. */
-async function openDamagedData(replacements) {
+async function openCorruptData(replacements) {
   const entries = Object.entries({ ...(await encodeEntries(DATA)), ...replacements });
   return openDeviceStore(Object.fromEntries(entries.filter(([, value]) => value !== undefined)));
 }
@@ -38,13 +38,13 @@ describe.each([
   ['a dangling reference', { [ITEMS_KEY]: JSON.stringify([buildItem({ accountId: 'deleted' })]) }],
 ])('%s', (_, replacements) => {
   test('loads as corrupt without a write', async () => {
-    const { storage, result } = await openDamagedData(replacements);
+    const { storage, result } = await openCorruptData(replacements);
     expect(result).toEqual({ status: 'corrupt' });
     expect(storage.writeCount).toBe(0);
   });
 
   test('keeps every stored value through later saves and restarts', async () => {
-    const { storage, store } = await openDamagedData(replacements);
+    const { storage, store } = await openCorruptData(replacements);
     const corruptValues = Object.values(storage.getEntries());
     await store.save('accounts', NEW_ACCOUNTS);
     const reopened = await openDeviceStore(storage.getEntries());
@@ -57,19 +57,19 @@ describe.each([
 
 test('a root with a misspelt collection name loads as corrupt', async () => {
   const rootText = (await encodeEntries(DATA))[ROOT_KEY].replace('items', 'itemz');
-  expect((await openDamagedData({ [ROOT_KEY]: rootText })).result).toEqual({ status: 'corrupt' });
+  expect((await openCorruptData({ [ROOT_KEY]: rootText })).result).toEqual({ status: 'corrupt' });
 });
 
 test('no JSON value in a chunk makes load reject', () =>
   fc.assert(
     fc.asyncProperty(fc.json(), async (json) => {
-      const { result } = await openDamagedData({ [ITEMS_KEY]: `[${json}]` });
+      const { result } = await openCorruptData({ [ITEMS_KEY]: `[${json}]` });
       expect(result).toEqual({ status: 'corrupt' });
     }),
   ));
 
 test('the first save after corruption starts from an empty plan', async () => {
-  const { storage, store } = await openDamagedData({ [ITEMS_KEY]: '[' });
+  const { storage, store } = await openCorruptData({ [ITEMS_KEY]: '[' });
   await store.save('accounts', NEW_ACCOUNTS);
   expect((await reloadData(storage)).data).toEqual({
     ...DEFAULT_STORED_DATA,
@@ -78,7 +78,7 @@ test('the first save after corruption starts from an empty plan', async () => {
 });
 
 test('clear removes quarantined data', async () => {
-  const { storage, store } = await openDamagedData({ [ITEMS_KEY]: '[' });
+  const { storage, store } = await openCorruptData({ [ITEMS_KEY]: '[' });
   await store.save('accounts', NEW_ACCOUNTS);
   await store.clear();
   expect(storage.getEntries()).toEqual({});
@@ -86,19 +86,19 @@ test('clear removes quarantined data', async () => {
 
 describe('damaged options', () => {
   test.each(['settings', 'preferences'])('unreadable %s revert to their defaults', async (name) => {
-    const { result } = await openDamagedData({ [`chunk:1:${name}:0`]: '{"' });
+    const { result } = await openCorruptData({ [`chunk:1:${name}:0`]: '{"' });
     expect(result.data).toEqual({ ...DATA, [name]: DEFAULT_STORED_DATA[name] });
   });
 
   test('an invalid setting does not affect the valid ones', async () => {
-    const { result } = await openDamagedData({
+    const { result } = await openCorruptData({
       [SETTINGS_KEY]: JSON.stringify({ ...DATA.settings, weekStart: 9 }),
     });
     expect(result.data.settings).toEqual({ currency: '€', weekStart: 1, defaultHorizon: '1Y' });
   });
 
   test('the damaged value is quarantined', async () => {
-    const { storage, store } = await openDamagedData({ [SETTINGS_KEY]: '{"' });
+    const { storage, store } = await openCorruptData({ [SETTINGS_KEY]: '{"' });
     await store.save('settings', DATA.settings);
     expect(storage.getEntries()[SETTINGS_KEY]).toBe('{"');
   });
@@ -108,11 +108,11 @@ describe('data from a newer version', () => {
   const replacements = { [ROOT_KEY]: '{"version":"2","tables":"[]"}' };
 
   test('is reported as such', async () => {
-    expect((await openDamagedData(replacements)).result).toEqual({ status: 'newerVersion' });
+    expect((await openCorruptData(replacements)).result).toEqual({ status: 'newerVersion' });
   });
 
   test('cannot be overwritten', async () => {
-    const { storage, store } = await openDamagedData(replacements);
+    const { storage, store } = await openCorruptData(replacements);
     await expect(store.save('accounts', [])).rejects.toThrow('supported version');
     expect(storage.writeCount).toBe(0);
   });

@@ -11,6 +11,7 @@ import { importCsv } from '../../test/support/csv';
 import { COLLECTION_NAMES, MAX_CURRENCY_LENGTH } from '../domain/collections';
 import { MAX_DAY, MIN_DAY } from '../domain/day';
 import { MAX_MONEY } from '../domain/money';
+import { compareIds } from '../domain/ordering';
 import { EMPTY_PLAN } from '../domain/plan';
 import { exportPlan } from './exportPlan';
 
@@ -31,11 +32,9 @@ function listFilledCells(plan) {
 }
 
 function sortRecords(plan) {
-  const sortById = (records) =>
-    [...records].sort((first, second) => (first.id < second.id ? -1 : 1));
   return {
     ...plan,
-    ...Object.fromEntries(COLLECTION_NAMES.map((name) => [name, sortById(plan[name])])),
+    ...Object.fromEntries(COLLECTION_NAMES.map((name) => [name, [...plan[name]].sort(compareIds)])),
   };
 }
 

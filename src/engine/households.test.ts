@@ -1,5 +1,5 @@
 import { parseDay } from '../../test/builders';
-import { HOUSEHOLDS } from '../../test/households/households';
+import { HOUSEHOLDS } from '../../test/support/households';
 import { formatIsoDay } from '../domain/day';
 import { formatDecimalMoney } from '../domain/money';
 import { listBudgetCards } from './budgets/cards';

@@ -10,7 +10,7 @@ function mapCollections(plan, transform) {
 }
 
 /** Serialises every balance of a projection, by account or debt id. */
-function serialiseBalances({ combined, accounts, debts }) {
+function serialiseBalancesById({ combined, accounts, debts }) {
   const serialise = ({ worst, expected, best }) => [worst, expected, best].join(';');
   return Object.fromEntries([
     ['combined', serialise(combined)],
@@ -25,9 +25,9 @@ it('gives the same baseline with and without the records of scenarios', () => {
       const baselineOnly = mapCollections(plan, (records) =>
         records.filter((record) => record.scenarioId === undefined),
       );
-      const expected = serialiseBalances(projectPlan(baselineOnly, TODAY));
+      const expected = serialiseBalancesById(projectPlan(baselineOnly, TODAY));
       plan.scenarios.forEach(({ id }) => projectPlan(plan, TODAY, id));
-      expect(serialiseBalances(projectPlan(plan, TODAY))).toEqual(expected);
+      expect(serialiseBalancesById(projectPlan(plan, TODAY))).toEqual(expected);
     }),
   );
 });
@@ -37,8 +37,8 @@ it('does not depend on the order of records', () => {
     fc.property(planArbitrary, (plan) => {
       const reversed = mapCollections(plan, (records) => [...records].reverse());
       const scenarioId = plan.scenarios[0]?.id;
-      expect(serialiseBalances(projectPlan(reversed, TODAY, scenarioId))).toEqual(
-        serialiseBalances(projectPlan(plan, TODAY, scenarioId)),
+      expect(serialiseBalancesById(projectPlan(reversed, TODAY, scenarioId))).toEqual(
+        serialiseBalancesById(projectPlan(plan, TODAY, scenarioId)),
       );
     }),
   );

@@ -1,5 +1,5 @@
 import { buildAccount, buildItem, buildPlan } from '../builders';
-import { RENTER } from '../households/renter';
+import { RENTER } from '../support/households';
 import { expect, test } from './support/fixtures';
 
 test.describe('the demo household', () => {

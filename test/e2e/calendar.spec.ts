@@ -1,5 +1,5 @@
 import renterExpected from '../fixtures/cases/renter.expected.json';
-import { RENTER } from '../households/renter';
+import { RENTER } from '../support/households';
 import { expectBalances, getDayCell, openMonth } from './support/calendar';
 import { expect, test } from './support/fixtures';
 

@@ -7,7 +7,7 @@ import {
   buildSettlement,
   TODAY,
 } from '../builders';
-import { RENTER } from '../households/renter';
+import { RENTER } from '../support/households';
 import { expect, test } from './support/fixtures';
 
 test('the chart and the first callouts fit above the tab bar', async ({ app }) => {

@@ -7,7 +7,7 @@ import {
 } from '../../../test/support/answers';
 import { buildAccount, buildItem, buildOneOff, parseDay, TODAY } from '../../../test/builders';
 import { buildSavings, projectView } from '../../../test/support/figures';
-import { RENTER } from '../../../test/households/renter';
+import { RENTER } from '../../../test/support/households';
 import { sumInterestPaid } from '../accounts/projectAccount';
 import { selectView } from '../views/view';
 import { findShortfallFix } from './shortfallFix';

@@ -1,6 +1,6 @@
 import { parseDay, TODAY } from '../../../test/builders';
 import { buildSavings, projectView } from '../../../test/support/figures';
-import { RENTER } from '../../../test/households/renter';
+import { RENTER } from '../../../test/support/households';
 import { suggestSavingGoal } from './suggestSavingGoal';
 
 test('saving begins on the next payday, from the account that is paid', () => {

@@ -12,7 +12,7 @@ import { saveEventOutsideBalance } from '../../domain/edits/saveDebtEvent';
 import { projectPlan } from '../projectPlan';
 import { findClearingPayment, listUnpaidFreePurchases } from './interestFree';
 
-function listAdvice(plan) {
+function listClearingPayments(plan) {
   const projection = projectPlan(plan, TODAY);
   return projection.debts.flatMap((debt) =>
     listUnpaidFreePurchases(projection, debt).map((unpaid) => ({
@@ -31,7 +31,7 @@ function buildCardPlan(interestFreeUntil) {
 }
 
 test('six payments of 166.67 clear a purchase of 1,000.00 in time', () => {
-  expect(listAdvice(buildCardPlan('2027-07-20'))).toMatchObject([
+  expect(listClearingPayments(buildCardPlan('2027-07-20'))).toMatchObject([
     {
       remaining: parseMoney('700.00'),
       clearing: {
@@ -43,30 +43,32 @@ test('six payments of 166.67 clear a purchase of 1,000.00 in time', () => {
 });
 
 test('a free period with no payment date in it cannot be cleared', () => {
-  expect(listAdvice(buildCardPlan('2027-02-10'))).toMatchObject([{ clearing: undefined }]);
+  expect(listClearingPayments(buildCardPlan('2027-02-10'))).toMatchObject([
+    { clearing: undefined },
+  ]);
 });
 
 test('a purchase that the minimums clear needs no advice', () => {
-  expect(listAdvice(buildCardPlan('2029-01-01'))).toEqual([]);
+  expect(listClearingPayments(buildCardPlan('2029-01-01'))).toEqual([]);
 });
 
 test('the saved extra clears the purchase, and a penny less does not', () => {
-  let adviceCount = 0;
+  let clearingPaymentCount = 0;
   fc.assert(
     fc.property(planArbitrary, (plan) => {
-      const advice = listAdvice(plan).find(({ clearing }) => clearing);
+      const advice = listClearingPayments(plan).find(({ clearing }) => clearing);
       if (!advice) return;
       const { debt, purchase, clearing } = advice;
       const isUnpaidWith = (amount) => {
         const extra = { ...clearing.extra, id: 'clearing', debtId: debt.id, amount };
-        return listAdvice(saveEventOutsideBalance(debt, extra, TODAY)(plan)).some(
+        return listClearingPayments(saveEventOutsideBalance(debt, extra, TODAY)(plan)).some(
           (each) => each.purchase === purchase,
         );
       };
       expect(isUnpaidWith(clearing.extra.amount)).toBe(false);
       expect(isUnpaidWith(clearing.extra.amount - 1)).toBe(true);
-      adviceCount++;
+      clearingPaymentCount++;
     }),
   );
-  expect(adviceCount).toBeGreaterThan(0);
+  expect(clearingPaymentCount).toBeGreaterThan(0);
 });
