@@ -1,6 +1,6 @@
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Dimensions, Keyboard, Pressable, View } from 'react-native';
+import { Keyboard, Pressable, View } from 'react-native';
 import { useIsTextLarge } from '../../theme/largeText';
 import { MAX_CONTROL_FONT_SCALE, MAX_FONT_SCALE } from '../../theme/tokens';
 import { ColorDot } from '../ui/ColorDot';
@@ -9,7 +9,7 @@ import type { SingleChoiceProps } from '../ui/option';
 import { joinLabelParts } from '../ui/RowContainer';
 import { Text } from '../ui/Text';
 import { useAreOverlaysHidden } from './OverlayProvider';
-import { PickerMenu, type MenuEntry, type MenuPosition } from './PickerMenu';
+import { PickerMenu, type MenuEntry } from './PickerMenu';
 import { useAfterDismissal } from './useAfterDismissal';
 
 const VARIANT_CLASSES = {
@@ -30,7 +30,7 @@ export function Picker<Value>(props: PickerProps<Value>) {
   const { label, options, value, onChange, variant = 'field', icon, action } = props;
   const { t } = useTranslation();
   const anchorRef = useRef<View>(null);
-  const [menuPosition, setMenuPosition] = useState<MenuPosition>();
+  const [isOpen, setIsOpen] = useState(false);
   const isHidden = useAreOverlaysHidden();
   const isTextLarge = useIsTextLarge();
   const selected = options.find((option) => option.value === value);
@@ -46,13 +46,11 @@ export function Picker<Value>(props: PickerProps<Value>) {
 
   function openMenu() {
     Keyboard.dismiss();
-    anchorRef.current?.measureInWindow((_, top) =>
-      setMenuPosition(top > Dimensions.get('window').height / 2 ? 'top' : 'bottom'),
-    );
+    setIsOpen(true);
   }
 
   function closeMenu() {
-    setMenuPosition(undefined);
+    setIsOpen(false);
   }
 
   function listEntries(): MenuEntry[] {
@@ -78,7 +76,7 @@ export function Picker<Value>(props: PickerProps<Value>) {
       <Pressable
         role="button"
         aria-label={joinLabelParts([label, selectedLabel])}
-        aria-expanded={menuPosition !== undefined}
+        aria-expanded={isOpen}
         // The library's list is a single element to VoiceOver, so each entry is also an action here.
         accessibilityActions={entries.map((entry, index) => ({
           name: String(index),
@@ -102,8 +100,8 @@ export function Picker<Value>(props: PickerProps<Value>) {
         </Text>
         <Icon name="chevron-down" size={16} />
       </Pressable>
-      {menuPosition && !isHidden && (
-        <PickerMenu label={label} entries={entries} position={menuPosition} onClose={closeMenu} />
+      {isOpen && !isHidden && (
+        <PickerMenu label={label} entries={entries} anchorRef={anchorRef} onClose={closeMenu} />
       )}
     </View>
   );

@@ -1,6 +1,6 @@
-import { useEffect, useMemo, useRef } from 'react';
-import { AppState, Pressable, StatusBar, StyleSheet } from 'react-native';
-import { Dropdown, type IDropdownRef } from 'react-native-element-dropdown';
+import { useEffect, useMemo, type RefObject } from 'react';
+import { AppState, Pressable, StatusBar, StyleSheet, type View } from 'react-native';
+import { Dropdown } from 'react-native-element-dropdown';
 import { useThemeColors } from '../../theme/theme';
 import { ThemeScope } from '../../theme/ThemeScope';
 import { MAX_CONTROL_FONT_SCALE, RADII, SHADOWS } from '../../theme/tokens';
@@ -8,6 +8,7 @@ import { ColorDot } from '../ui/ColorDot';
 import { Icon } from '../ui/Icon';
 import type { Option } from '../ui/option';
 import { Text } from '../ui/Text';
+import { useAnchoredDropdown } from './useAnchoredDropdown';
 
 export interface MenuEntry extends Omit<Option<unknown>, 'value'> {
   /** Undefined for an entry that is an action instead of a choice. */
@@ -15,12 +16,10 @@ export interface MenuEntry extends Omit<Option<unknown>, 'value'> {
   onPress(): void;
 }
 
-export type MenuPosition = 'top' | 'bottom';
-
 interface PickerMenuProps {
   label: string;
   entries: readonly MenuEntry[];
-  position: MenuPosition;
+  anchorRef: RefObject<View | null>;
   onClose(): void;
 }
 
@@ -58,10 +57,9 @@ function MenuRow({ entry }: { entry: MenuEntry }) {
  * A dropdown list that is open while it is mounted, anchored to its parent view. The library's own
  * trigger and rows have no accessibility role, so `Picker` and `MenuRow` replace them.
  */
-export function PickerMenu({ label, entries, position, onClose }: PickerMenuProps) {
+export function PickerMenu({ label, entries, anchorRef, onClose }: PickerMenuProps) {
   const colors = useThemeColors();
-  const dropdownRef = useRef<IDropdownRef>(null);
-  useEffect(() => dropdownRef.current?.open(), []);
+  const { dropdownRef, position } = useAnchoredDropdown(anchorRef);
   // On iOS, a sheet that is unmounted together with its open menu stays presented and blocks all
   // touches. The app is inactive before the lock hides sheets, so the menu closes then.
   useEffect(() => {
