@@ -35,6 +35,8 @@ export function ScreenList<Row>(props: FlatListProps<Row> & { ref?: Ref<FlatList
       keyboardDismissMode="on-drag"
       initialNumToRender={7}
       windowSize={5}
+      // Android would detach a row that the keyboard covers, and so dismiss that row's sheet.
+      removeClippedSubviews={false}
       contentContainerStyle={useContentStyle(8)}
       {...props}
     />
