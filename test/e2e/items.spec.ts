@@ -79,3 +79,11 @@ test.describe('with items', () => {
     await expect(app.getRow(ANY_ITEM)).toHaveText([/Salary/, /Dentist/]);
   });
 });
+
+test('the "+" in the header opens the editor for the kind in view', async ({ app }) => {
+  await app.launch({ plan: buildPlan({ items: [buildItem()] }) });
+  await app.openTab('Items');
+  await app.selectOption('One-off');
+  await app.pressButton('New item');
+  await expect(app.getButton('Repeats, Once')).toBeVisible();
+});

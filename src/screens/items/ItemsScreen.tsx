@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useDeferredValue, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View, type ListRenderItemInfo } from 'react-native';
@@ -27,6 +28,7 @@ function renderRow({ item: row }: ListRenderItemInfo<ItemsRow>) {
 
 export function ItemsScreen() {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const projection = useAppSelector(selectViewedProjection);
   const { plan } = projection;
   const entries = useMemo(() => listEntries(projection), [projection]);
@@ -40,12 +42,19 @@ export function ItemsScreen() {
   );
   const isSearching = searchText !== undefined;
 
-  const searchButton = (
-    <IconButton
-      icon={isSearching ? 'close' : 'search-outline'}
-      label={t(isSearching ? 'items.list.closeSearch' : 'items.list.search')}
-      onPress={() => setSearchText(isSearching ? undefined : '')}
-    />
+  const headerButtons = (
+    <>
+      <IconButton
+        icon="add"
+        label={t('items.editor.newTitle')}
+        onPress={() => navigation.navigate('ItemEditor', { initialFields: { kind } })}
+      />
+      <IconButton
+        icon={isSearching ? 'close' : 'search-outline'}
+        label={t(isSearching ? 'items.list.closeSearch' : 'items.list.search')}
+        onPress={() => setSearchText(isSearching ? undefined : '')}
+      />
+    </>
   );
   const filterControl = isSearching ? (
     <InputBox
@@ -69,7 +78,7 @@ export function ItemsScreen() {
   return (
     <TabScreen
       title={t('common.tabs.Items')}
-      headerAction={(entries.length > 0 || isSearching) && searchButton}
+      headerAction={(entries.length > 0 || isSearching) && headerButtons}
     >
       {plan.accounts.length > 0 && <View className="px-4 pt-1">{filterControl}</View>}
       <ScreenList
