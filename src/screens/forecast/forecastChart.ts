@@ -43,7 +43,8 @@ function listExpectedSeries(t: TFunction, { view, comparison }: ChartSource): Ch
   ];
 }
 
-function buildBand(t: TFunction, view: ForecastView): ChartBand {
+function buildBand(t: TFunction, view: ForecastView): ChartBand | undefined {
+  if (view.worst.every((balance, index) => balance === view.best[index])) return undefined;
   return {
     label: t('forecast.lines.band'),
     lower: buildSeries(t, view, 'worst'),
