@@ -12,9 +12,9 @@ function AndroidDatePicker({ value, weekStart, onChange, onCancel }: DatePickerP
   const handlers = useLatest({ onChange, onCancel });
   const handleValueChange = useCallback(
     (_event: unknown, date: Date) => handlers.current.onChange(fromLocalDate(date)),
-    [],
+    [handlers],
   );
-  const handleDismiss = useCallback(() => handlers.current.onCancel(), []);
+  const handleDismiss = useCallback(() => handlers.current.onCancel(), [handlers]);
 
   return (
     <DateTimePicker
