@@ -9,8 +9,7 @@ const PLAN = buildPlan({
 
 async function openCurrentAccount(app, options = {}) {
   await app.launch({ plan: PLAN, ...options });
-  await app.pressButton('Account, All accounts');
-  await app.pressButton('Manage accounts');
+  await app.openAccounts();
   await app.pressButton(/^Current account/);
 }
 

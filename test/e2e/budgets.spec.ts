@@ -1,15 +1,15 @@
 import { buildBudget, buildCategory, buildItem, buildPlan, buildSpend } from '../builders';
-import { getBudgetCard, openBudgets, saveFields } from './support/budgets';
+import { getBudgetCard } from './support/budgets';
 import { expectBalances, getDayCell, openMonth } from './support/calendar';
 import { expect, test } from './support/fixtures';
 
 test('acceptance 5: 150 of 300 logged on day 10 of 30 projects 450', async ({ app }) => {
-  await openBudgets(app, buildPlan(), '2027-04-10');
+  await app.launchOnTab('Budgets', buildPlan(), '2027-04-10');
   await app.pressButton('Add budget');
-  await saveFields(app, { Name: 'Groceries', Amount: '300' });
+  await app.saveFields({ Name: 'Groceries', Amount: '300' });
   await getBudgetCard(app).click();
   await app.pressButton('Log spend');
-  await saveFields(app, { Amount: '150' });
+  await app.saveFields({ Amount: '150' });
   await app.pressButton('Back');
   await expect(getBudgetCard(app).getByRole('group')).toHaveText([
     'Budget£300.00',
@@ -21,11 +21,11 @@ test('acceptance 5: 150 of 300 logged on day 10 of 30 projects 450', async ({ ap
 });
 
 test('daily shares reach the Calendar, Day detail and all three lines', async ({ app }) => {
-  await openBudgets(app, buildPlan());
+  await app.launchOnTab('Budgets', buildPlan());
   await app.pressButton('Add budget');
   await app.selectOption('Week');
   await app.pressButton(/^More options/);
-  await saveFields(app, { Name: 'Lunches', Amount: '70', Low: '35', High: '140' });
+  await app.saveFields({ Name: 'Lunches', Amount: '70', Low: '35', High: '140' });
   await openMonth(app, '2027-01-08');
   await expect(getDayCell(app, '2027-01-08')).toHaveAccessibleName(/−£10\.00.*£980\.00/);
   await getDayCell(app, '2027-01-08').click();
@@ -35,7 +35,7 @@ test('daily shares reach the Calendar, Day detail and all three lines', async ({
 });
 
 test('the editor previews each of the five periods from its default start', async ({ app }) => {
-  await openBudgets(app, buildPlan());
+  await app.launchOnTab('Budgets', buildPlan());
   await app.pressButton('Add budget');
   await app.fillFields({ Amount: '700' });
   for (const [period, expectedText] of [
@@ -51,26 +51,26 @@ test('the editor previews each of the five periods from its default start', asyn
 });
 
 test('a start on payday is kept when the period changes', async ({ app }) => {
-  await openBudgets(app, buildPlan());
+  await app.launchOnTab('Budgets', buildPlan());
   await app.pressButton('Add budget');
   await app.pressButton('Groceries');
   await app.fillFields({ Amount: '900', 'Starts on': '25/12/2026' });
   await app.selectOption('Quarter');
-  await saveFields(app);
+  await app.saveFields();
   await expect(getBudgetCard(app)).toContainText('25 Dec 2026 to 24 Mar 2027');
 });
 
 test('a low above the amount is refused', async ({ app }) => {
-  await openBudgets(app, buildPlan({ budgets: [buildBudget({ low: '250.00' })] }));
+  await app.launchOnTab('Budgets', buildPlan({ budgets: [buildBudget({ low: '250.00' })] }));
   await getBudgetCard(app).click();
   await app.pressButton('Edit budget');
-  await saveFields(app, { Amount: '200' });
+  await app.saveFields({ Amount: '200' });
   await expect(app.getText('Low cannot be more than the expected amount')).toBeVisible();
 });
 
 test('the editor says that a recurring outflow of the category also counts', async ({ app }) => {
   const items = [buildItem({ name: 'Veg box', categoryId: 'category' })];
-  await openBudgets(app, buildPlan({ categories: [buildCategory()], items }));
+  await app.launchOnTab('Budgets', buildPlan({ categories: [buildCategory()], items }));
   await app.pressButton('Add budget');
   await app.pickOption('Category', 'Food');
   await expect(app.getText('Both will be counted')).toBeVisible();
@@ -78,16 +78,16 @@ test('the editor says that a recurring outflow of the category also counts', asy
 });
 
 test('a new budget gets a category of its own name', async ({ app }) => {
-  await openBudgets(app, buildPlan());
+  await app.launchOnTab('Budgets', buildPlan());
   await app.pressButton('Add budget');
-  await saveFields(app, { Name: 'Lunches', Amount: '70' });
+  await app.saveFields({ Name: 'Lunches', Amount: '70' });
   await getBudgetCard(app, 'Lunches').click();
   await app.pressButton('Edit budget');
   await expect(app.getButton('Category, Lunches')).toBeVisible();
 });
 
 test('a new budget can be left uncategorised', async ({ app }) => {
-  await openBudgets(app, buildPlan());
+  await app.launchOnTab('Budgets', buildPlan());
   await app.pressButton('Add budget');
   await app.fillFields({ Name: 'Lunches', Amount: '70' });
   await app.getByRole('checkbox', 'Categorise as Lunches').click();
@@ -97,7 +97,7 @@ test('a new budget can be left uncategorised', async ({ app }) => {
 });
 
 test('a budget that has not started has no figures', async ({ app }) => {
-  await openBudgets(app, buildPlan({ budgets: [buildBudget({ start: '2027-02-01' })] }));
+  await app.launchOnTab('Budgets', buildPlan({ budgets: [buildBudget({ start: '2027-02-01' })] }));
   await expect(getBudgetCard(app)).toHaveAccessibleName(
     'Groceries, £300.00 a month, Starts on 1 Feb',
   );
@@ -105,7 +105,7 @@ test('a budget that has not started has no figures', async ({ app }) => {
 
 test('nothing rolls over into the next period', async ({ app }) => {
   const spends = [buildSpend({ budgetId: 'budget' })];
-  await openBudgets(app, buildPlan({ budgets: [buildBudget()], spends }));
+  await app.launchOnTab('Budgets', buildPlan({ budgets: [buildBudget()], spends }));
   await expect(getBudgetCard(app)).toHaveAccessibleName(/Remaining £290\.00.*just 7 days/);
   await app.resumeOn('2027-02-01');
   await expect(getBudgetCard(app)).toHaveAccessibleName(/1 Feb to 28 Feb.*Remaining £300\.00/);
@@ -116,7 +116,7 @@ test('Budget detail steps back as far as the first period', async ({ app }) => {
   const spends = [
     buildSpend({ budgetId: 'budget', amount: '320.00', date: '2026-12-23', note: 'Turkey' }),
   ];
-  await openBudgets(app, buildPlan({ budgets, spends }));
+  await app.launchOnTab('Budgets', buildPlan({ budgets, spends }));
   await getBudgetCard(app).click();
   await app.pressButton('Previous period');
   await expect(app.getText('£20.00 over budget')).toBeVisible();
@@ -126,7 +126,7 @@ test('Budget detail steps back as far as the first period', async ({ app }) => {
 
 test('a deleted budget leaves its spends in Spending', async ({ app }) => {
   const spends = [buildSpend({ budgetId: 'budget' })];
-  await openBudgets(app, buildPlan({ budgets: [buildBudget()], spends }));
+  await app.launchOnTab('Budgets', buildPlan({ budgets: [buildBudget()], spends }));
   await getBudgetCard(app).click();
   await app.pressButton('Edit budget');
   await app.pressButton('Delete budget');
@@ -140,7 +140,7 @@ test('a period of 20,000 spends scrolls without rendering them all', async ({ ap
   const spends = Array.from({ length: 20_000 }, (_, index) =>
     buildSpend({ id: `spend-${index}`, budgetId: 'budget', note: `Receipt ${20_000 - index}` }),
   );
-  await openBudgets(app, buildPlan({ budgets: [buildBudget()], spends }));
+  await app.launchOnTab('Budgets', buildPlan({ budgets: [buildBudget()], spends }));
   await getBudgetCard(app).click();
   await expect(app.getRow('Spent, £200,000.00')).toBeVisible();
   await app.getRow(/^Receipt 1, /).hover();

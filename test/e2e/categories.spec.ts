@@ -1,5 +1,5 @@
 import { buildCategory, buildPlan, buildSpend } from '../builders';
-import { getBudgetCard, openBudgets, saveFields } from './support/budgets';
+import { getBudgetCard } from './support/budgets';
 import { expect, test } from './support/fixtures';
 
 const plan = buildPlan({
@@ -9,7 +9,7 @@ const plan = buildPlan({
 
 test.describe('the Categories screen', () => {
   test.beforeEach(async ({ app }) => {
-    await openBudgets(app, plan);
+    await app.launchOnTab('Budgets', plan);
     await app.pressButton('Spending');
     await app.pressButton('Categories');
   });
@@ -24,14 +24,14 @@ test.describe('the Categories screen', () => {
   test('renames and recolours a category', async ({ app }) => {
     await app.pressButton('Food, 1 spend');
     await app.selectOption('Pink');
-    await saveFields(app, { Name: 'Treats' });
+    await app.saveFields({ Name: 'Treats' });
     await app.pressButton('Treats, 1 spend');
     await expect(app.getByRole('radio', 'Pink')).toBeChecked();
   });
 
   test('refuses a duplicate name', async ({ app }) => {
     await app.pressButton('Add category');
-    await saveFields(app, { Name: ' food' });
+    await app.saveFields({ Name: ' food' });
     await expect(app.getText('This name is already in use')).toBeVisible();
   });
 
@@ -46,7 +46,7 @@ test.describe('the Categories screen', () => {
 
 test.describe('the category picker', () => {
   test.beforeEach(async ({ app }) => {
-    await openBudgets(app, plan);
+    await app.launchOnTab('Budgets', plan);
     await app.pressButton('Add budget');
     await app.pressButton('Category, Same as the name');
     await app.pressButton('New category');
@@ -59,7 +59,7 @@ test.describe('the category picker', () => {
   });
 
   test('adds a typed name when the editor is saved', async ({ app }) => {
-    await saveFields(app, { Name: 'Vet', Amount: '30', 'New category': 'Pets' });
+    await app.saveFields({ Name: 'Vet', Amount: '30', 'New category': 'Pets' });
     await getBudgetCard(app, 'Vet').click();
     await app.pressButton('Edit budget');
     await expect(app.getButton('Category, Pets')).toBeVisible();

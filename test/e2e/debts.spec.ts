@@ -1,10 +1,8 @@
 import { buildDebt, buildDebtEvent } from '../builders';
-import { importCsv, readFixture } from '../support/csv';
+import { FAMILY } from '../support/households';
 import { openDay } from './support/calendar';
 import { buildCard, openDebtDetail, openDebtsTab } from './support/debts';
 import { expect, test } from './support/fixtures';
-
-const FAMILY = importCsv(readFixture('cases/family.csv'));
 
 test('no interest accrues on an interest-free purchase before its end date', async ({ app }) => {
   await openDebtsTab(app, {});

@@ -3,8 +3,7 @@ import { expect, test } from './support/fixtures';
 
 test.beforeEach(async ({ app }) => {
   await app.launch({ plan: buildPlan() });
-  await app.pressButton('Account, All accounts');
-  await app.pressButton('Manage accounts');
+  await app.openAccounts();
   await app.pressButton('Add account');
   await app.fillFields({ Name: 'Wallet' });
 });

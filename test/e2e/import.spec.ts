@@ -24,7 +24,7 @@ async function expectCounts(app, counts) {
   }
 }
 
-async function openAccounts(app) {
+async function openAccountsFromSettings(app) {
   await app.pressButton('Settings');
   await app.pressButton(/^Accounts/);
 }
@@ -69,7 +69,7 @@ test('merge updates by id, adds, and keeps the rest', async ({ app }) => {
   await uploadCsv(app, UPDATE_CSV);
   await expectCounts(app, { Added: 1, Changed: 1, Removed: 0 });
   await app.pressButton('Import');
-  await openAccounts(app);
+  await openAccountsFromSettings(app);
   await expect(app.getRow(/^Current account/)).toContainText('£1,250.50');
   await expect(app.getRow(/^(Holiday pot|Wallet)/)).toHaveCount(2);
 });
@@ -117,7 +117,7 @@ test('bad rows, their dependants and unknown columns are listed and left out', a
   ).toBeInViewport();
   await expect(app.getRow(/^Line 4, Rent/)).toContainText('This depends on line 3');
   await app.pressButton('Import');
-  await openAccounts(app);
+  await openAccountsFromSettings(app);
   await expect(app.getRow(/^(Good|Bad)/)).toHaveText([/Good/]);
 });
 
@@ -133,7 +133,7 @@ test('an ambiguous date and amount are read as the user answers', async ({ app }
   await app.selectOption('A comma, as in 12,50, 1.200 is 1200');
   await app.pressButton('Continue');
   await app.pressButton('Import');
-  await openAccounts(app);
+  await openAccountsFromSettings(app);
   await expect(app.getRow(/^Current account/)).toContainText(/£1,200\.00.*6 Jan/);
 });
 

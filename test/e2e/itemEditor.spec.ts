@@ -1,12 +1,12 @@
 import { buildItem, buildItemChange, buildPlan, buildScenario } from '../builders';
 import { expectBalances } from './support/calendar';
 import { expect, test } from './support/fixtures';
-import { editChange, addItem, launchOnItems, saveEditor, startItem } from './support/items';
+import { editChange, addItem, saveEditor, startItem } from './support/items';
 
 const DATE_TILE = /^(Mon|Tue|Wed|Thu|Fri|Sat|Sun), /;
 
 test.describe('a new item', () => {
-  test.beforeEach(({ app }) => launchOnItems(app, buildPlan()));
+  test.beforeEach(({ app }) => app.launchOnTab('Items', buildPlan()));
 
   test('previews its next three dates and the new low point', async ({ app }) => {
     await startItem(app, 'Expense', {
@@ -85,8 +85,8 @@ test.describe('a new item', () => {
 test.describe('a bill with past payments', () => {
   test.beforeEach(async ({ app }) => {
     const itemChanges = [buildItemChange({ from: '2027-03-01', until: '2027-03-31' })];
-    await launchOnItems(
-      app,
+    await app.launchOnTab(
+      'Items',
       buildPlan({ items: [buildItem({ start: '2026-10-01' })], itemChanges }),
     );
     await app.pressButton(/^Rent/);
@@ -163,7 +163,7 @@ test('the earliest of many changes is listed on request', async ({ app }) => {
   const itemChanges = Array.from({ length: 9 }, (_, index) =>
     buildItemChange({ id: `change-${index}`, from: `2027-0${index + 1}-01` }),
   );
-  await launchOnItems(app, buildPlan({ items: [buildItem()], itemChanges }));
+  await app.launchOnTab('Items', buildPlan({ items: [buildItem()], itemChanges }));
   await app.pressButton(/^Rent/);
   await app.pressButton('Show earlier changes');
   await expect(app.getRow('Paused from 1 Jan')).toBeVisible();
@@ -171,8 +171,8 @@ test('the earliest of many changes is listed on request', async ({ app }) => {
 
 test.describe('with a scenario in view', () => {
   test.beforeEach(async ({ app }) => {
-    await launchOnItems(
-      app,
+    await app.launchOnTab(
+      'Items',
       buildPlan({ items: [buildItem({ start: '2026-10-01' })], scenarios: [buildScenario()] }),
     );
     await app.pickOption('Scenario', 'New job');

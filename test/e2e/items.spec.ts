@@ -7,7 +7,6 @@ import {
   buildPlan,
 } from '../builders';
 import { expect, test } from './support/fixtures';
-import { launchOnItems } from './support/items';
 
 const PLAN = buildPlan({
   accounts: [buildAccount(), buildAccount({ id: 'savings', name: 'Rainy day' })],
@@ -30,13 +29,13 @@ const PLAN = buildPlan({
 const ANY_ITEM = /^(Rent|Salary|Saving|Dentist|Sofa|Car loan), /;
 
 test('with no account, the tab leads to the Account editor', async ({ app }) => {
-  await launchOnItems(app, undefined);
+  await app.launchOnTab('Items', undefined);
   await app.pressButton('Add an account');
   await expect(app.getField('Balance')).toBeVisible();
 });
 
 test.describe('with items', () => {
-  test.beforeEach(({ app }) => launchOnItems(app, PLAN));
+  test.beforeEach(({ app }) => app.launchOnTab('Items', PLAN));
 
   test('a row gives the schedule, the range, the amount and the next date', async ({ app }) => {
     await expect(

@@ -11,8 +11,7 @@ async function expectOnlyLockScreen(app) {
 }
 
 async function openNewAccount(app) {
-  await app.pressButton(/^Account, /);
-  await app.pressButton('Manage accounts');
+  await app.openAccounts();
   await app.pressButton('Add account');
 }
 

@@ -48,8 +48,7 @@ test('a failed save is reported until Retry succeeds', async ({ app, page }) => 
     };
     return () => Object.assign(IDBObjectStore.prototype, { put });
   });
-  await app.pressButton(/^Account, /);
-  await app.pressButton('Manage accounts');
+  await app.openAccounts();
   await app.pressButton('Add account');
   await app.fillFields({ Name: 'Wallet', Balance: '12' });
   await app.pressButton('Save');

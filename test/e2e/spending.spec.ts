@@ -1,5 +1,4 @@
 import { buildCategory, buildItem, buildOneOff, buildPlan, buildSpend } from '../builders';
-import { openBudgets } from './support/budgets';
 import { expect, test } from './support/fixtures';
 
 const plan = buildPlan({
@@ -16,7 +15,7 @@ const plan = buildPlan({
 });
 
 async function openSpending(app) {
-  await openBudgets(app, plan);
+  await app.launchOnTab('Budgets', plan);
   await app.pressButton('Spending');
 }
 

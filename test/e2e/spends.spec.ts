@@ -1,5 +1,5 @@
 import { buildAccount, buildBudget, buildPlan, buildSettlement, buildSpend } from '../builders';
-import { getBudgetCard, openBudgets, openSpendSheet, saveFields } from './support/budgets';
+import { getBudgetCard, openSpendSheet } from './support/budgets';
 import { expectBalances } from './support/calendar';
 import { expect, test } from './support/fixtures';
 
@@ -20,14 +20,14 @@ test('three taps and the amount log a spend, and the forecast moves', async ({ a
 });
 
 test('a spend with no budget takes a category added inside the sheet', async ({ app }) => {
-  await openBudgets(app, buildPlan({ budgets }));
+  await app.launchOnTab('Budgets', buildPlan({ budgets }));
   await app.pressButton('Add');
   await app.pressButton('Log other spend');
   await app.fillFields({ Amount: '18' });
   await app.pressButton('Category, Uncategorised');
   await app.pressButton('New category');
   await app.pressButton('Add Transport');
-  await saveFields(app);
+  await app.saveFields();
   await expect(getBudgetCard(app)).toContainText('Nothing logged');
   await app.pressButton('Spending');
   await expect(app.getRow('Transport, £18.00, 100%')).toBeVisible();
@@ -47,7 +47,7 @@ test('choosing a budget selects its account', async ({ app }) => {
 test('a future date is refused, and offered as a one-off', async ({ app }) => {
   await app.launch({ plan: buildPlan({ budgets }) });
   await openSpendSheet(app);
-  await saveFields(app, { Amount: '40', Note: 'Party food', Date: '20/01/2027' });
+  await app.saveFields({ Amount: '40', Note: 'Party food', Date: '20/01/2027' });
   await expect(app.getText('This cannot be later than today')).toBeVisible();
   await app.pressButton('Plan it as a one-off');
   await expect(app.getField('Name')).toHaveValue('Party food');
@@ -60,7 +60,7 @@ test('a spend that the balance already includes is not deducted again', async ({
   await app.pressButton('Add');
   await app.pressButton('Log spend');
   await app.getByRole('switch', 'Already in the balance').click();
-  await saveFields(app, { Amount: '25' });
+  await app.saveFields({ Amount: '25' });
   await expect(app.getText('£25.00 logged')).toBeVisible();
   await expectBalances(app, '2027-01-07', '1000.00');
 });
@@ -68,13 +68,13 @@ test('a spend that the balance already includes is not deducted again', async ({
 test.describe('a stored spend', () => {
   test.beforeEach(async ({ app }) => {
     const spends = [buildSpend({ budgetId: 'budget', note: 'Bread' })];
-    await openBudgets(app, buildPlan({ budgets, spends }));
+    await app.launchOnTab('Budgets', buildPlan({ budgets, spends }));
     await getBudgetCard(app).click();
     await app.pressButton(/^Bread, /);
   });
 
   test('can be edited', async ({ app }) => {
-    await saveFields(app, { Amount: '12.34' });
+    await app.saveFields({ Amount: '12.34' });
     await expect(app.getRow('Remaining, £287.66')).toBeVisible();
   });
 
@@ -94,7 +94,7 @@ test.describe('a settled spend', () => {
       spends: [buildSpend({ note: 'Bread' })],
       settlements: [buildSettlement({ sourceId: 'spend' })],
     });
-    await openBudgets(app, plan, '2027-01-08');
+    await app.launchOnTab('Budgets', plan, '2027-01-08');
     await app.pressButton('Spending');
     await app.pressButton(/^Uncategorised, /);
     await app.pressButton(/^Bread, /);

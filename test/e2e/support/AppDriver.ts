@@ -12,6 +12,11 @@ export class AppDriver {
     await this.page.goto(path);
   }
 
+  async launchOnTab(name: string, plan, today?: string) {
+    await this.launch({ plan, today });
+    await this.openTab(name);
+  }
+
   /** Sends the app to the background or the foreground. */
   async setVisibility(visibilityState: 'hidden' | 'visible') {
     await this.page.evaluate((value) => {
@@ -80,6 +85,18 @@ export class AppDriver {
   /** Types each text into the field that its key labels. */
   async fillFields(textByLabel: Record<string, string>) {
     for (const [label, text] of Object.entries(textByLabel)) await this.getField(label).fill(text);
+  }
+
+  /** Fills and saves the open editor or sheet. */
+  async saveFields(textByLabel: Record<string, string> = {}) {
+    await this.fillFields(textByLabel);
+    await this.pressButton('Save');
+  }
+
+  /** Opens Accounts from Forecast or the Calendar. */
+  async openAccounts() {
+    await this.pressButton(/^Account, /);
+    await this.pressButton('Manage accounts');
   }
 
   async closeSheet() {

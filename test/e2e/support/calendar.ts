@@ -2,7 +2,7 @@ import { expect } from '@playwright/test';
 import type { AppDriver } from './AppDriver';
 
 /** Writes a decimal string as the app does: "-1234.50" is "−£1,234.50". */
-export function formatPounds(decimal: string) {
+function formatPounds(decimal: string) {
   const digits = decimal.replace('-', '').replace(/\B(?=(\d{3})+\.)/g, ',');
   return `${decimal.startsWith('-') ? '−' : ''}£${digits}`;
 }

@@ -7,8 +7,7 @@ export function buildCard(overrides = {}) {
 }
 
 export async function openDebtsTab(app, collections) {
-  await app.launch({ plan: buildPlan(collections) });
-  await app.openTab('Debts');
+  await app.launchOnTab('Debts', buildPlan(collections));
 }
 
 /** Launches the app with `collections`, and opens the detail screen of their first debt. */

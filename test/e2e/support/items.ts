@@ -16,7 +16,7 @@ export async function fillControls(app: AppDriver, valueByLabel) {
 }
 
 /** Fills an editor. `moreOptions` holds the controls of its folding card. */
-export async function fillEditor(app: AppDriver, { moreOptions = undefined, ...essentials }) {
+async function fillEditor(app: AppDriver, { moreOptions = undefined, ...essentials }) {
   await fillControls(app, essentials);
   if (!moreOptions) return;
   await app.pressButton(/^More options/);
@@ -33,8 +33,7 @@ export async function launchAndAddAccount(app: AppDriver, controls = {}, launchO
 
 /** From Forecast or the Calendar, adds a savings account. */
 export async function addSavingsAccount(app: AppDriver, controls) {
-  await app.pressButton(/^Account, /);
-  await app.pressButton('Manage accounts');
+  await app.openAccounts();
   await app.pressButton('Add account');
   await app.selectOption('Savings');
   await fillEditor(app, controls);
@@ -59,9 +58,4 @@ export async function editChange(app: AppDriver, buttonName: string, controls) {
   await app.pressButton(buttonName);
   await fillControls(app, controls);
   await app.pressButton('Done');
-}
-
-export async function launchOnItems(app: AppDriver, plan) {
-  await app.launch({ plan });
-  await app.openTab('Items');
 }

@@ -1,6 +1,6 @@
 import { expect } from '@playwright/test';
 
-export const DEMO_PIN = '2468';
+const DEMO_PIN = '2468';
 
 export async function enterPin(app, pin) {
   await expect(app.getByRole('img', '0 digits entered')).toBeVisible();
