@@ -23,6 +23,8 @@ export const MAX_YEAR = 2199;
 // The table extends beyond the valid years, for look-back and 50-year projections.
 const TABLE_FIRST_YEAR = MIN_YEAR - 2;
 const TABLE_LAST_YEAR = MAX_YEAR + 55;
+/** As a day of the month, it is clamped to the last day of every month. */
+export const MAX_MONTH_LENGTH = 31;
 export const MEAN_MONTH_LENGTH = 365.2425 / 12;
 
 function buildMonthStarts(): number[] {
@@ -67,7 +69,7 @@ export function getDayInMonth(monthIndex: number, dayOfMonth: number): Day {
 }
 
 export function getMonthRange(monthIndex: number): DayRange {
-  return { first: getMonthStart(monthIndex), last: getDayInMonth(monthIndex, 31) };
+  return { first: getMonthStart(monthIndex), last: getDayInMonth(monthIndex, MAX_MONTH_LENGTH) };
 }
 
 export function getDayOfMonth(day: Day): number {

@@ -1,5 +1,6 @@
 import type { Day } from './day';
 import { groupBy } from './groupBy';
+import type { Account } from './records';
 
 /** Orders by UTF-16 code unit, which unlike collation is the same in every locale. */
 export function compareCodeUnits(first: string, second: string): number {
@@ -12,6 +13,10 @@ export function compareIds(first: { id: string }, second: { id: string }): numbe
 
 export function compareDates(first: { date: Day }, second: { date: Day }): number {
   return first.date - second.date;
+}
+
+export function compareArchivedLast(first: Account, second: Account): number {
+  return Number(first.archived) - Number(second.archived);
 }
 
 /** A stable sort of the distinct dates rather than of `records`, which can be tens of thousands. */

@@ -1,5 +1,6 @@
+import type { Day } from './day';
 import { isInScenario, type Plan } from './plan';
-import type { Scenario } from './records';
+import type { Item, Scenario } from './records';
 
 export type ScenarioRecords = Pick<Plan, 'items' | 'itemChanges' | 'debtEvents'>;
 
@@ -33,4 +34,9 @@ export function listOverlappingScenarios(plan: Plan, scenarioId: string): Scenar
 
 export function countScenarioRecords({ items, itemChanges, debtEvents }: ScenarioRecords): number {
   return items.length + itemChanges.length + debtEvents.length;
+}
+
+/** Tells whether `item` is a one-off dated before `today`, which no longer affects the forecast. */
+export function isExpiredOneOff({ scheduleUnit, start }: Item, today: Day): boolean {
+  return scheduleUnit === undefined && start < today;
 }

@@ -5,7 +5,7 @@ import { Icon } from '../../components/ui/Icon';
 import { AddMenu } from '../../screens/addMenu/AddMenu';
 import { useServices } from '../../services/services';
 import { useAppSelector } from '../../state/hooks';
-import { selectActiveAccounts } from '../../state/selectors/planSelectors';
+import { selectHasActiveAccounts } from '../../state/selectors/planSelectors';
 import { ADD_BUTTON_GRADIENT, SHADOWS } from '../../theme/tokens';
 
 export const ADD_BUTTON_SIZE = 56;
@@ -23,7 +23,7 @@ export function AddButton({ bottom }: { bottom: number }) {
   const { t } = useTranslation();
   const { Gradient } = useServices();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
-  const hasAccount = useAppSelector((state) => selectActiveAccounts(state).length > 0);
+  const hasAccount = useAppSelector(selectHasActiveAccounts);
   if (!hasAccount) return null;
 
   return (

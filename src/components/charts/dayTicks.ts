@@ -3,6 +3,7 @@ import {
   getDayParts,
   getMonthIndex,
   getMonthStart,
+  MAX_MONTH_LENGTH,
   type Day,
   type DayRange,
 } from '../../domain/day';
@@ -11,7 +12,6 @@ import type { Format } from '../../i18n/format';
 const DAY_STEPS = [1, 2, 3, 7, 14];
 const MONTH_STEPS = [1, 2, 3, 4, 6, 12, 24, 60, 120, 240];
 const MAX_TICK_COUNT = 7;
-const MAX_MONTH_LENGTH = 31;
 const LABEL_GAP = 8;
 
 export interface DayTick {

@@ -8,8 +8,8 @@ type FormSheetProps<Input, Result> = SaveBarProps<Input, Result> & Omit<SheetPro
 /** A `Sheet` with Save pinned, which asks before unsaved edits are discarded. */
 export function FormSheet<Input, Result>(props: FormSheetProps<Input, Result>) {
   const { title, subtitle, headerActions, onClose, children, ...saveBar } = props;
-  const [isAskingToDiscard, setIsAskingToDiscard] = useState(false);
-  if (isAskingToDiscard) {
+  const [isDiscardDialogOpen, setIsAskingToDiscard] = useState(false);
+  if (isDiscardDialogOpen) {
     return <DiscardDialog onDiscard={onClose} onKeepEditing={() => setIsAskingToDiscard(false)} />;
   }
   return (

@@ -13,8 +13,8 @@ export interface FormDefinition<Input, Result> {
   /** The fields that are typed as text. Any other field holds its value directly. */
   inputTypes: { readonly [Field in keyof Input]?: InputType };
   initialInput: Partial<Input>;
-  /** Blank and unconvertible fields are undefined in `input`. */
-  buildResult(input: Partial<Input>): Partial<Result>;
+  /** Blank and unconvertible fields are undefined in `input`. Omit it if `Result` is `Input`. */
+  buildResult?(input: Partial<Input>): Partial<Result>;
   /** An empty list means that `result` is a complete `Result`. Fields are named as in `Input`. */
   validateResult(result: Partial<Result>, input: Partial<Input>): Violation[];
 }
@@ -52,7 +52,7 @@ export function createFormSchema<Input, Result>(
       else if (mountedFields.has(field)) violations.push({ field, reason: value.reason });
     }
     const input = values as Partial<Input>;
-    const result = definition.buildResult(input);
+    const result = definition.buildResult?.(input) ?? (values as Partial<Result>);
     return { result, violations: violations.concat(definition.validateResult(result, input)) };
   }
 

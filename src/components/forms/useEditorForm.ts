@@ -32,8 +32,7 @@ export interface EditorForm<Input, Result> extends FormFields<Input> {
   evaluateInput(): { result: Partial<Result>; violations: Violation[] };
   /** Calls `onValid` with the result, or shows each error under its field. */
   submitForm(onValid: (result: Result) => void): void;
-  /** Replaces all values, leaving the form with no unsaved edits and no errors. */
-  resetForm(input: Partial<Input>): void;
+
   hasUnsavedEdits(): boolean;
   markSaved(): void;
 }
@@ -57,12 +56,13 @@ export function useEditorForm<Input, Result = Input>(
 
   const [defaultValues] = useState(() => toRawValues(definition.initialInput));
   const savedValuesRef = useRef(defaultValues);
-  const { control, getValues, getFieldState, setValue, trigger, handleSubmit, reset, subscribe } =
-    useForm({
+  const { control, getValues, getFieldState, setValue, trigger, handleSubmit, subscribe } = useForm(
+    {
       defaultValues,
       reValidateMode: 'onSubmit',
       resolver: yupResolver(yupSchema) as Resolver<RawValues>,
-    });
+    },
+  );
   const evaluateInput = () => evaluateValues(getValues());
 
   function refreshErrors() {
@@ -87,10 +87,7 @@ export function useEditorForm<Input, Result = Input>(
       submitListeners.forEach((listener) => listener());
       void handleSubmit(() => onValid(evaluateInput().result as Result))();
     },
-    resetForm(input) {
-      savedValuesRef.current = toRawValues(input);
-      reset(savedValuesRef.current);
-    },
+
     hasUnsavedEdits: () =>
       Object.entries(getValues()).some(
         ([field, value]) => (value ?? null) !== (savedValuesRef.current[field] ?? null),

@@ -2,10 +2,10 @@ import { useIsFocused, useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { KeyboardAvoidingView, StatusBar, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { GradientHeader, type GradientHeaderProps } from './GradientHeader';
+import { StackHeader, type StackHeaderProps } from './StackHeader';
 import { BottomClearanceContext } from './screenContent';
 
-export interface StackScreenProps extends Omit<GradientHeaderProps, 'onBack'> {
+export interface StackScreenProps extends Omit<StackHeaderProps, 'onBack'> {
   /** Actions pinned to the bottom, above the keyboard. */
   footer?: ReactNode;
   /** A `ScreenScroll` or `ScreenList`, and any overlays. */
@@ -29,7 +29,7 @@ export function StackScreen({ footer, children, ...header }: StackScreenProps) {
       style={{ flex: 1 }}
     >
       <LightStatusBar />
-      <GradientHeader {...header} onBack={navigation.goBack} />
+      <StackHeader {...header} onBack={navigation.goBack} />
       <BottomClearanceContext value={footer ? 0 : insets.bottom}>
         <View className="flex-1">{children}</View>
       </BottomClearanceContext>

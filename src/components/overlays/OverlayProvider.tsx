@@ -29,18 +29,18 @@ interface OverlayProviderProps {
 export function OverlayProvider({ isHidden, children }: OverlayProviderProps) {
   const [ids, setIds] = useState<readonly string[]>([]);
   // The overlay whose native modal is on screen or is being dismissed.
-  const [occupantId, setOccupantId] = useState<string>();
+  const [activeModalId, setActiveModalId] = useState<string>();
   const topId = isHidden ? undefined : ids[ids.length - 1];
-  if (occupantId === undefined && topId !== undefined) setOccupantId(topId);
+  if (activeModalId === undefined && topId !== undefined) setActiveModalId(topId);
 
-  const isDismissing = occupantId !== undefined && occupantId !== topId;
-  useAfterDismissal(isDismissing, () => setOccupantId(undefined));
+  const isDismissing = activeModalId !== undefined && activeModalId !== topId;
+  useAfterDismissal(isDismissing, () => setActiveModalId(undefined));
 
   const registerOverlay = useCallback((id: string) => {
     setIds((current) => [...current, id]);
     return () => setIds((current) => current.filter((otherId) => otherId !== id));
   }, []);
-  const presentedId = isDismissing ? undefined : occupantId;
+  const presentedId = isDismissing ? undefined : activeModalId;
   const stack = useMemo(() => ({ presentedId, registerOverlay }), [presentedId, registerOverlay]);
 
   return (

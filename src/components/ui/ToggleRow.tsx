@@ -3,7 +3,7 @@ import { useThemeColors } from '../../theme/theme';
 import { FIXED_COLORS } from '../../theme/tokens';
 import { Text } from './Text';
 
-export interface ToggleRowProps {
+interface ToggleRowProps {
   label: string;
   hint?: string;
   value: boolean;

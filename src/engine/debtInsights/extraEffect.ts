@@ -4,7 +4,8 @@ import { toMoney, type Money } from '../../domain/money';
 import type { Plan } from '../../domain/plan';
 import type { Debt, DebtEvent } from '../../domain/records';
 import { createContext } from '../context';
-import { getFinalPayoffDate, projectLongRun } from './longRun';
+import { getFinalPayoffDate } from '../debts/payoff';
+import { projectLongRun } from './longRun';
 
 /** A payoff date is undefined if it is more than 50 years away. */
 export interface ExtraEffect {
@@ -33,7 +34,7 @@ export function measureExtraEffect(
   return {
     takenDate,
     interestSaved: toMoney(withoutExtra.totalInterest - withExtra.totalInterest),
-    payoffDate: getFinalPayoffDate(withExtra),
-    previousPayoffDate: getFinalPayoffDate(withoutExtra),
+    payoffDate: getFinalPayoffDate(withExtra.payoff),
+    previousPayoffDate: getFinalPayoffDate(withoutExtra.payoff),
   };
 }

@@ -2,6 +2,7 @@ import { addMonths, getLaterDay, type Day } from '../../domain/day';
 import type { Money } from '../../domain/money';
 import type { Debt } from '../../domain/records';
 import type { ForecastContext } from '../context';
+import { getFinalPayoffDate, isOwedAtEnd } from '../debts/payoff';
 import { projectDebt, type DebtProjection } from '../debts/projectDebt';
 import type { Projection } from '../projectPlan';
 
@@ -15,15 +16,6 @@ export function projectLongRun(context: ForecastContext, debt: Debt): DebtProjec
   return projectDebt(context, debt, getLongRunEnd(context.today));
 }
 
-/** Returns the day from which the debt stays at 0, or undefined if the projection has none. */
-export function getFinalPayoffDate({ payoff }: DebtProjection): Day | undefined {
-  return payoff.status === 'usedAgain' ? payoff.clearedAgainDate : payoff.date;
-}
-
-export function isOwedAtEnd({ payoff }: DebtProjection): boolean {
-  return 'endBalance' in payoff && payoff.endBalance > 0;
-}
-
 interface LongRunPayoff {
   readonly date: Day;
   readonly totalInterest: Money;
@@ -34,9 +26,9 @@ export function findLongRunPayoff(
   context: ForecastContext,
   projection: DebtProjection,
 ): LongRunPayoff | undefined {
-  if (!isOwedAtEnd(projection)) return undefined;
+  if (!isOwedAtEnd(projection.payoff)) return undefined;
   const longRun = projectLongRun(context, projection.debt);
-  const date = getFinalPayoffDate(longRun);
+  const date = getFinalPayoffDate(longRun.payoff);
   return date === undefined ? undefined : { date, totalInterest: longRun.totalInterest };
 }
 
@@ -45,7 +37,7 @@ export function findDebtFreeDate(projection: Projection): Day | undefined {
   let latestDate = projection.today;
   for (const debt of projection.debts) {
     if (debt.payoff.status === 'nothingOwed') continue;
-    const date = getFinalPayoffDate(debt) ?? findLongRunPayoff(projection, debt)?.date;
+    const date = getFinalPayoffDate(debt.payoff) ?? findLongRunPayoff(projection, debt)?.date;
     if (date === undefined) return undefined;
     latestDate = getLaterDay(latestDate, date);
   }

@@ -39,3 +39,16 @@ export function getPayoff(debt: Debt, history: DebtHistory, end: Day): Payoff {
   if (clearedAgainDate === date) return { status: 'paidOff', date };
   return { status: 'usedAgain', date, clearedAgainDate, endBalance };
 }
+
+/** Returns the day from which the debt stays at 0, or undefined if the projection has none. */
+export function getFinalPayoffDate(payoff: Payoff): Day | undefined {
+  return payoff.status === 'usedAgain' ? payoff.clearedAgainDate : payoff.date;
+}
+
+export function getEndBalance(payoff: Payoff): number {
+  return 'endBalance' in payoff ? payoff.endBalance : 0;
+}
+
+export function isOwedAtEnd(payoff: Payoff): boolean {
+  return getEndBalance(payoff) > 0;
+}

@@ -3,7 +3,8 @@ import type { Money } from '../../domain/money';
 import type { Debt } from '../../domain/records';
 import type { ForecastContext } from '../context';
 import { sumTotalInterest } from '../debtInsights/balances';
-import { getFinalPayoffDate, getLongRunEnd } from '../debtInsights/longRun';
+import { getLongRunEnd } from '../debtInsights/longRun';
+import { getFinalPayoffDate } from '../debts/payoff';
 import type { DebtProjection } from '../debts/projectDebt';
 import { compareIds } from '../../domain/ordering';
 import { buildPayoffSchedule, type PayoffSchedule } from './buildPayoffSchedule';
@@ -23,7 +24,7 @@ export interface PayoffOutcome extends PayoffSchedule {
 export type PayoffComparison = Readonly<Record<PayoffMethod, PayoffOutcome>>;
 
 function summariseSchedule({ extras, debts }: PayoffSchedule, today: Day): PayoffOutcome {
-  const getClearDate = (debt: DebtProjection) => getFinalPayoffDate(debt) ?? MAX_DAY;
+  const getClearDate = (debt: DebtProjection) => getFinalPayoffDate(debt.payoff) ?? MAX_DAY;
   const lastDate = debts.map(getClearDate).reduce(getLaterDay, today);
   return {
     extras,

@@ -15,14 +15,14 @@ function setsSameLimit(first: DebtEvent, second: DebtEvent): boolean {
 function listSupersededIds(plan: Plan, scenarioId: string): string[] {
   const own = getScenarioRecords(plan, scenarioId);
   const ownItemIds = new Set(own.items.map((item) => item.id));
-  const foreignChanges = plan.itemChanges.filter(
+  const otherScenarioChanges = plan.itemChanges.filter(
     (change) => ownItemIds.has(change.itemId) && !isInScenario(change, scenarioId),
   );
   const overriddenLimits = plan.debtEvents.filter(
     (event) =>
       event.scenarioId === undefined && own.debtEvents.some((other) => setsSameLimit(event, other)),
   );
-  return [...foreignChanges, ...overriddenLimits].map((record) => record.id);
+  return [...otherScenarioChanges, ...overriddenLimits].map((record) => record.id);
 }
 
 function moveRecordsToBaseline(scenarioId: string): PlanEdit {

@@ -5,7 +5,6 @@ export const accounts = {
   emptyMessage: 'Add the accounts that your money goes in and out of.',
   archived: '{{type}} · archived',
   excluded: '{{type}} · not in All accounts',
-  asOf: 'on {{date, day}}',
   types: { current: 'Current', savings: 'Savings', credit: 'Credit', cash: 'Cash' },
   editor: {
     newTitle: 'New account',
@@ -39,7 +38,6 @@ export const accounts = {
   },
   delete: {
     action: 'Delete account',
-    title: 'Delete {{name}}?',
     unused: 'Nothing else uses this account.',
     question: 'It has {{records}}. What should happen to them?',
     items_one: '{{count}} item',

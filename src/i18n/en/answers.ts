@@ -43,7 +43,6 @@ export const answers = {
     action: 'Afford it?',
     frequency: 'How often',
     frequencies: { once: 'Once', monthly: 'Every month' },
-    account: 'Paid from',
     emptyTitle: 'Type an amount',
     emptyMessage: 'See whether it fits today, or the first day that it would.',
     noLimit: 'Give this account a credit limit to see what fits within it, or choose another.',
@@ -75,7 +74,6 @@ export const answers = {
     chartSummary:
       'Balance of {{name}} with and without this cost, to {{last, day}}. With it, the low point is {{balance, money}} on {{date, day}}.',
     when: { once: 'When to pay', monthly: 'When to start' },
-    today: 'Today',
     choices: {
       immediate: 'Does not fit',
       expected: 'Earliest date that fits',
@@ -121,7 +119,6 @@ export const answers = {
     title: 'Reach {{amount, money}}',
     deadline: 'Reach it by',
     deadlineShortcuts: 'Reach it in',
-    source: 'Paid from',
     outside: 'Money from elsewhere',
     start: 'First payment',
     moreAMonth: 'more a month',

@@ -4,7 +4,6 @@ export const budgets = {
   emptyMessage:
     'Set an amount for everyday costs such as groceries. It is spread over your forecast, and you see what is left each day.',
   needsAccountMessage: 'A budget is paid from an account, so add one of those first.',
-  addAccount: 'Add an account',
   amountPerPeriod: {
     week: '{{amount, money}} a week',
     fortnight: '{{amount, money}} a fortnight',
@@ -72,7 +71,6 @@ export const budgets = {
     nameSuggestions: ['Groceries', 'Eating out', 'Fuel', 'Going out', 'Clothes', 'Gifts'],
     start: 'Starts on',
     startHint: 'Any day will do, such as payday.',
-    account: 'Paid from',
     moreSummary: 'Low and high amounts',
     currentPreview:
       'This period runs from {{first, day}} to {{last, day}}, at about {{share, money}} a day.',
@@ -88,7 +86,6 @@ export const budgets = {
     spendsFollowCategory: 'Its spends move to this category too.',
     saved: 'Budget saved',
     delete: 'Delete budget',
-    deleteTitle: 'Delete {{name}}?',
     deleteMessage: 'It leaves your forecast. The spends that you logged stay in Spending.',
     deleted: 'Budget deleted',
   },

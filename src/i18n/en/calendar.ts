@@ -3,7 +3,6 @@ export const calendar = {
   nextMonth: 'Next month',
   chooseMonth: 'Choose a month',
   year: 'Year',
-  today: 'Today',
   dayFigures: 'net {{net, signedMoney}}, balance {{balance, money}}',
   key: 'Each day shows its net cashflow over its closing balance, rounded. Tap a day for the exact figures.',
   alerts: {
@@ -14,8 +13,6 @@ export const calendar = {
   summary: {
     net: 'Net this month',
     remainingNet: 'Net from today',
-    lowest: 'Lowest balance',
-    closing: 'Closing balance',
   },
   noAccounts: {
     title: 'No balances to show yet',

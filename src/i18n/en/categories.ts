@@ -49,7 +49,6 @@ export const categories = {
   unused: 'Not used yet',
   saved: 'Category saved',
   delete: 'Delete category',
-  deleteTitle: 'Delete {{name}}?',
   deleteMessage: 'Its items, budgets and spends are kept, and move to Uncategorised.',
   deleted: 'Category deleted',
 } as const;

@@ -3,7 +3,6 @@ export const compare = {
   picker: 'Compare with',
   title: 'What {{name}} changes',
   note: 'Balances and interest cover {{horizon}}. Interest is on the overdrafts in view and on every debt.',
-  lowest: 'Lowest balance',
   firstShort: 'First day short',
   endBalance: 'End balance',
   interestPaid: 'Interest paid',

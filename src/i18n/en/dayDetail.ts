@@ -5,7 +5,6 @@ export const dayDetail = {
   addScenarioItem: 'Add to this scenario',
   openingBalance: 'Opening balance',
   net: 'Net cashflow',
-  closingBalance: 'Closing balance',
   joiningAccount: '{{name}} joins the total',
   budgetShares: '{{total, integer}} budgets',
   showBudgetShares: 'Tap to see each daily share',

@@ -29,12 +29,10 @@ export const debtEditor = {
   floor: 'At least',
   paymentDay: 'Payment day',
   paymentDayHint: 'The day of the month. Use 31 for the last day.',
-  account: 'Paid from',
   accountHint: 'Payments leave this account by themselves, so do not add them as a bill too.',
   noAccountHint: 'Without an account, these payments will be missing from your forecast.',
   saved: 'Debt saved',
   delete: 'Delete debt',
-  deleteTitle: 'Delete {{name}}?',
   deleteMessage:
     'Its payments leave your forecast. Its purchases, fees, extra payments and limit changes go too, in every scenario.',
   deleted: 'Debt deleted',

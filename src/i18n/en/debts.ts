@@ -29,7 +29,6 @@ export const debts = {
     chartSummary: 'Projected balance, starting at {{amount, money}}. {{payoff}}',
     nextPayment: 'Next payment',
     noPayment: 'None due',
-    onDate: 'on {{date, day}}',
     includesExtra: 'with {{amount, money}} extra',
     totalInterest: 'Total interest',
     fiveYearInterest: '5-year interest',
@@ -55,7 +54,6 @@ export const debts = {
   },
   scenarios: {
     title: 'Under each scenario',
-    inView: 'In view',
     inOneYear: 'In 1 year',
     inFiveYears: 'In 5 years',
   },
@@ -67,7 +65,6 @@ export const debts = {
     paymentDay: 'Payment day',
     dayOfMonth: '{{day, ordinal}} of the month',
     lastDay: 'Last day of the month',
-    paidFrom: 'Paid from',
     noAccount: 'No account',
     limit: 'Credit limit',
     storedBalance: 'Balance you entered',

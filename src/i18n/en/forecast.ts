@@ -42,12 +42,9 @@ export const forecast = {
     compared: '{{name}} ends at {{amount, money}}.',
   },
   callouts: {
-    lowest: 'Lowest balance',
     belowZero: 'First day below zero',
     pastLimit: 'First day past the limit',
     target: 'Target of {{amount, money}}',
-    today: 'Today',
-    onDate: 'on {{date, day}}',
     balance: '{{amount, money}} that day',
     none: 'None',
     within: 'in {{horizon}}',

@@ -1,5 +1,4 @@
 export const items = {
-  addAccount: 'Add an account',
   saved: '{{name}} saved',
   deleted: '{{name}} deleted',
   copyName: '{{name}} (copy)',
@@ -120,7 +119,6 @@ export const items = {
   },
   preview: {
     noDates: 'No dates from today on, so it will not move your forecast.',
-    lowPoint: 'Lowest balance',
     was: 'was {{balance, money}}',
     unchanged: 'no change',
     span: 'In {{name}}, up to {{last, day}}.',
@@ -179,7 +177,6 @@ export const items = {
   },
   delete: {
     action: 'Delete item',
-    title: 'Delete {{name}}?',
     repeating:
       'It leaves your Baseline and every scenario, past payments included. To stop it and keep those, use End.',
     other: 'It leaves your Baseline and every scenario, past payments included.',

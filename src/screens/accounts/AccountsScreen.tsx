@@ -3,6 +3,7 @@ import { ScreenList } from '../../components/layout/screenContent';
 import { StackScreen } from '../../components/layout/StackScreen';
 import { Button } from '../../components/ui/Button';
 import { EmptyState } from '../../components/ui/EmptyState';
+import { compareArchivedLast } from '../../domain/ordering';
 import { useAppSelector } from '../../state/hooks';
 import type { ScreenProps } from '../routes';
 import { AccountRow } from './components/AccountRow';
@@ -22,9 +23,7 @@ export function AccountsScreen({ navigation }: ScreenProps<'Accounts'>) {
       }
     >
       <ScreenList
-        data={[...accounts].sort(
-          (first, second) => Number(first.archived) - Number(second.archived),
-        )}
+        data={[...accounts].sort(compareArchivedLast)}
         renderItem={({ item }) => <AccountRow account={item} />}
         ListEmptyComponent={
           <EmptyState

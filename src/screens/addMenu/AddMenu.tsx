@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Sheet } from '../../components/overlays/Sheet';
 import { QuickAction } from '../../components/ui/QuickAction';
-import { NewItemActions } from '../shared/NewItemActions';
+import { NewItemActions } from '../shared/items/NewItemActions';
 import { SpendSheet, type SpendSheetTarget } from '../spends/SpendSheet';
 import { LogSpendActions } from './LogSpendActions';
 import { MenuSection } from './MenuSection';

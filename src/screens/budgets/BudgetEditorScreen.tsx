@@ -12,7 +12,7 @@ import { saveBudget } from '../../domain/edits/saveBudget';
 import type { Budget } from '../../domain/records';
 import type { ScreenProps } from '../routes';
 import { AccountField } from '../shared/AccountField';
-import { useAddCategory } from '../shared/useAddCategory';
+import { useAddCategory } from '../shared/categories/useAddCategory';
 import { useEditedRecord } from '../shared/useEditedRecord';
 import { usePlanEditor } from '../shared/usePlanEditor';
 import { BudgetCategoryField } from './components/BudgetCategoryField';
@@ -70,7 +70,7 @@ export function BudgetEditorScreen({ route, navigation }: ScreenProps<'BudgetEdi
           usesNameAsCategory={usesNameAsCategory}
           onToggleNameAsCategory={() => setUsesNameAsCategory(!usesNameAsCategory)}
         />
-        <AccountField form={form} name="accountId" label={t('budgets.editor.account')} />
+        <AccountField form={form} name="accountId" label={t('common.paidFrom')} />
         <DateField
           form={form}
           name="start"
@@ -90,7 +90,7 @@ export function BudgetEditorScreen({ route, navigation }: ScreenProps<'BudgetEdi
       </FoldingCard>
       {existing && isDeleting && (
         <DeleteDialog
-          title={t('budgets.editor.deleteTitle', { name: existing.name })}
+          title={t('common.deleteTitle', { name: existing.name })}
           message={t('budgets.editor.deleteMessage')}
           onDelete={deleteBudget}
           onCancel={() => setIsDeleting(false)}

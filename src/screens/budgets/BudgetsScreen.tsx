@@ -7,7 +7,7 @@ import { Chip } from '../../components/ui/Chip';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { useAppSelector } from '../../state/hooks';
 import { selectBudgetCards } from '../../state/selectors/budgetSelectors';
-import { selectActiveAccounts } from '../../state/selectors/planSelectors';
+import { selectHasActiveAccounts } from '../../state/selectors/planSelectors';
 import { TabScreen } from '../shared/TabScreen';
 import { SpendSheet, type SpendSheetTarget } from '../spends/SpendSheet';
 import { BudgetListCard } from './components/BudgetListCard';
@@ -18,11 +18,11 @@ export function BudgetsScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const rows = useAppSelector(selectBudgetCards);
-  const hasAccount = useAppSelector((state) => selectActiveAccounts(state).length > 0);
+  const hasAccount = useAppSelector(selectHasActiveAccounts);
   const [spendTarget, setSpendTarget] = useState<SpendSheetTarget>();
   const addAction: ButtonProps = {
     icon: 'add',
-    label: t(hasAccount ? 'budgets.add' : 'budgets.addAccount'),
+    label: t(hasAccount ? 'budgets.add' : 'common.addAccount'),
     onPress: () => navigation.navigate(hasAccount ? 'BudgetEditor' : 'AccountEditor', {}),
   };
 

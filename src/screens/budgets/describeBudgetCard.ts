@@ -27,7 +27,7 @@ function describeProjectedOver(t: TFunction, amount: number): string {
 }
 
 function describeOutlook(t: TFunction, { formatMoney }: Format, card: BudgetCard): Figure[] {
-  // With no spend to extrapolate from, a projection of zero would promise the whole budget back.
+  // With no spend to extrapolate from, a projection of zero would be misleading.
   const projection =
     card.projected === 0
       ? { value: t('budgets.projection.unknown'), caption: t('budgets.projection.needsSpend') }

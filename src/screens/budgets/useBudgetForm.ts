@@ -21,7 +21,6 @@ export function useBudgetForm(id: string, existing: Budget | undefined): BudgetF
   return useEditorForm<Budget>({
     inputTypes: { name: 'text', amount: 'money', low: 'money', high: 'money', start: 'day' },
     initialInput: existing ?? { id, accountId, period: 'month', start },
-    buildResult: (input) => input,
     validateResult: (budget) => validateRecord('budgets', budget),
   });
 }

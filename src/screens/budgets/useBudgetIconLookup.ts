@@ -1,7 +1,7 @@
 import type { IconCircleProps } from '../../components/ui/IconCircle';
 import type { Budget } from '../../domain/records';
-import { getCategoryIcon } from '../shared/categoryIcon';
-import { useCategoryLookup } from '../shared/useCategoryLookup';
+import { inferCategoryIcon } from '../shared/categories/categoryIcon';
+import { useCategoryLookup } from '../shared/categories/useCategoryLookup';
 
 /** Returns a function from a budget to its circle: an icon for its name, in its category's colour. */
 export function useBudgetIconLookup(): (budget: Budget) => IconCircleProps {
@@ -9,7 +9,7 @@ export function useBudgetIconLookup(): (budget: Budget) => IconCircleProps {
   return ({ name, categoryId }) => {
     const { icon, color } = getCategory(categoryId);
     return {
-      icon: getCategoryIcon(name, icon),
+      icon: inferCategoryIcon(name, icon),
       color: categoryId === undefined ? undefined : color,
     };
   };

@@ -5,7 +5,7 @@ import { Chip } from '../../components/ui/Chip';
 import { EmptyState } from '../../components/ui/EmptyState';
 import type { Day } from '../../domain/day';
 import { DayDetailSheet } from '../dayDetail/DayDetailSheet';
-import { ForecastBody } from '../shared/ForecastBody';
+import { ForecastBody } from '../shared/viewSelection/ForecastBody';
 import { TabScreen } from '../shared/TabScreen';
 import { MonthGrid } from './components/MonthGrid';
 import { MonthStepper } from './components/MonthStepper';
@@ -47,7 +47,7 @@ export function CalendarScreen() {
   const todayButton = month.canReturnToToday && (
     <Chip
       icon="today-outline"
-      label={t('calendar.today')}
+      label={t('common.today')}
       onPress={() => month.selectMonth(month.minMonthIndex)}
     />
   );

@@ -6,8 +6,8 @@ import { StackScreen } from '../../components/layout/StackScreen';
 import { Button } from '../../components/ui/Button';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { useAppSelector } from '../../state/hooks';
-import { CategorySuggestions } from '../shared/CategorySuggestions';
-import { useAddCategory } from '../shared/useAddCategory';
+import { CategorySuggestions } from '../shared/categories/CategorySuggestions';
+import { useAddCategory } from '../shared/categories/useAddCategory';
 import { CategoryRow } from './components/CategoryRow';
 import { CategorySheet } from './components/CategorySheet';
 

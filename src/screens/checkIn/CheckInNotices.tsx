@@ -9,7 +9,7 @@ import { ExpiredItemNotices } from './components/ExpiredItemNotices';
 import { OutdatedBalanceNotice } from './components/OutdatedBalanceNotice';
 import { OverdueExtraNotice } from './components/OverdueExtraNotice';
 
-/** What has gone out of date since the last visit. Forecast leads with it. */
+/** Notices for outdated balances, overdue extra payments and expired scenario items. */
 export function CheckInNotices() {
   const [request, setRequest] = useState<CheckInRequest>();
   const accounts = useAppSelector(selectOutdatedAccounts);

@@ -81,7 +81,7 @@ export function DebtEditorScreen({ route, navigation }: ScreenProps<'DebtEditor'
       {prompt}
       {isDeleting && existing && (
         <DeleteDialog
-          title={t('debtEditor.deleteTitle', { name: existing.name })}
+          title={t('common.deleteTitle', { name: existing.name })}
           message={t('debtEditor.deleteMessage')}
           onDelete={deleteDebt}
           onCancel={() => setIsDeleting(false)}

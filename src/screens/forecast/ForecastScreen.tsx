@@ -5,7 +5,7 @@ import { StateMirror } from '../../state/StateMirror';
 import { CheckInNotices } from '../checkIn/CheckInNotices';
 import { OutdatedMark } from '../checkIn/OutdatedMark';
 import { DayDetailSheet } from '../dayDetail/DayDetailSheet';
-import { ForecastBody } from '../shared/ForecastBody';
+import { ForecastBody } from '../shared/viewSelection/ForecastBody';
 import { TabScreen } from '../shared/TabScreen';
 import { ComparedScenarioPicker, CompareToggle } from './compare/compareControls';
 import { ComparisonTable } from './compare/ComparisonTable';

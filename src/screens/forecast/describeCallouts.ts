@@ -16,7 +16,7 @@ interface CalloutContext {
   horizon: Horizon;
 }
 
-export interface CalloutDescription extends Omit<FigureTileProps, 'onPress'> {
+interface CalloutDescription extends Omit<FigureTileProps, 'onPress'> {
   /** The day that the tile opens. */
   day: Day | undefined;
   offer?: CalloutOfferProps;
@@ -43,11 +43,11 @@ function describeLowest(
   return {
     icon: 'trending-down-outline',
     tone: expected.balance < 0 ? 'negative' : nonNegativeTone,
-    label: t('forecast.callouts.lowest'),
+    label: t('common.lowestBalance'),
     value: format.formatMoney(expected.balance),
     valueTone: getBalanceTone(expected.balance),
     captions: [
-      t('forecast.callouts.onDate', { date: expected.date }),
+      t('common.onDate', { date: expected.date }),
       describeWorstBalance(t, expected, worst),
     ],
     day: expected.date,
@@ -99,7 +99,7 @@ function describeBreach(
   return {
     ...ALERT_STYLES[breach],
     label,
-    value: date === view.projection.today ? t('forecast.callouts.today') : format.formatDay(date),
+    value: date === view.projection.today ? t('common.today') : format.formatDay(date),
     valueTone: 'negative',
     captions: captions.filter((text) => text !== undefined),
     day: date,
@@ -138,7 +138,7 @@ function describeCrossing(context: CalloutContext, { expected }: TargetCallout) 
 function describeTarget(context: CalloutContext, callout: TargetCallout): CalloutDescription {
   const { t } = context;
   const { account, target, expected } = callout;
-  const isHeld =
+  const isAlwaysAboveTarget =
     expected?.date === context.view.projection.today && expected.fallsBelowDate === undefined;
   const { value, caption } = describeCrossing(context, callout);
   const captions = [getAccountName(context, callout), caption, describeWorstCrossing(t, callout)];
@@ -149,11 +149,11 @@ function describeTarget(context: CalloutContext, callout: TargetCallout): Callou
     value,
     captions: captions.filter((text) => text !== undefined),
     day: expected?.date,
-    offer: isHeld ? undefined : { account, target },
+    offer: isAlwaysAboveTarget ? undefined : { account, target },
   };
 }
 
-/** Words the callouts that apply to the accounts in view, the lowest balance first. */
+/** Describes the callouts that apply to the accounts in view, the lowest balance first. */
 export function describeCallouts(
   context: CalloutContext,
   callouts: Callouts,

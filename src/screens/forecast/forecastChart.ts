@@ -89,7 +89,7 @@ export function buildChartData(t: TFunction, source: ChartSource): ChartData {
   };
 }
 
-/** Words the chart for screen readers. */
+/** Describes the chart for screen readers. */
 export function describeChart(t: TFunction, source: ChartSource): string {
   const { view, horizon, lowPoint, comparison } = source;
   const range = getHorizonRange(view, horizon);

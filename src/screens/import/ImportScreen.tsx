@@ -14,7 +14,7 @@ import { useImportFile } from './useImportFile';
 
 export function ImportScreen({ navigation }: ScreenProps<'Import'>) {
   const { t } = useTranslation();
-  const editPlan = usePlanEditor();
+  const applyEdit = usePlanEditor();
   const currentPlan = useAppSelector(selectPlan);
   // Holds the preview still while the screen animates out after the import.
   const [planBeforeImport, setPlanBeforeImport] = useState<Plan>();
@@ -32,7 +32,7 @@ export function ImportScreen({ navigation }: ScreenProps<'Import'>) {
 
   function applyImport(importedPlan: Plan) {
     if (planBeforeImport) return;
-    if (!editPlan(() => importedPlan, { message: t('csvImport.done'), isUndoable: true })) return;
+    if (!applyEdit(() => importedPlan, { message: t('csvImport.done'), isUndoable: true })) return;
     setPlanBeforeImport(plan);
     navigation.popTo('Tabs', { screen: 'Forecast' });
   }

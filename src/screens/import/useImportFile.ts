@@ -9,7 +9,7 @@ import { useSteps } from './useSteps';
 
 type Selection = PickResult | { status: 'opening' } | { status: 'unreadable' };
 
-export type ImportStage =
+type ImportStage =
   { status: 'idle' | 'opening' } | { status: 'checking'; progress: number } | PrepareResult;
 
 const NO_SELECTION: Selection = { status: 'cancelled' };

@@ -12,7 +12,7 @@ import { listEntries } from '../../engine/items/itemEntries';
 import { useAppSelector } from '../../state/hooks';
 import { selectViewedProjection } from '../../state/selectors/forecastSelectors';
 import { TabScreen } from '../shared/TabScreen';
-import { ViewedScenarioPicker } from '../shared/viewPickers';
+import { ViewedScenarioPicker } from '../shared/viewSelection/viewPickers';
 import { AccountHeading } from './components/AccountHeading';
 import { DebtPaymentRow } from './components/DebtPaymentRow';
 import { ItemRow } from './components/ItemRow';

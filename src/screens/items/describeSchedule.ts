@@ -1,10 +1,9 @@
 import type { TFunction } from 'i18next';
-import { getDayOfMonth, getWeekday } from '../../domain/day';
+import { getDayOfMonth, getWeekday, MAX_MONTH_LENGTH } from '../../domain/day';
 import { findNthPaymentDate } from '../../engine/schedule/occurrences';
 import type { Schedule } from '../../engine/schedule/scheduledDays';
 import type { Format } from '../../i18n/format';
 
-const LAST_DAY = 31;
 const NTH_KEYS = ['first', 'second', 'third', 'fourth'] as const;
 
 export function describeNth(t: TFunction, nth: number): string {
@@ -19,7 +18,7 @@ function describeInterval(t: TFunction, unit: NonNullable<Schedule['scheduleUnit
 }
 
 function describeDayOfMonth(t: TFunction, day: number, { weekendShift }: Schedule): string {
-  if (day !== LAST_DAY) return t('schedules.dayOfMonth', { day });
+  if (day !== MAX_MONTH_LENGTH) return t('schedules.dayOfMonth', { day });
   return t(weekendShift === 'earlier' ? 'schedules.lastWorkingDay' : 'schedules.lastDay');
 }
 
@@ -32,7 +31,7 @@ function describeAnchor(t: TFunction, format: Format, schedule: Schedule): strin
   return t('schedules.nthWeekday', { nth: describeNth(t, scheduleNth), weekday });
 }
 
-/** Words how `schedule` repeats, as in "Monthly on the last working day". */
+/** Describes how `schedule` repeats, as in "Monthly on the last working day". */
 export function describeSchedule(t: TFunction, format: Format, schedule: Schedule): string {
   const { start, scheduleUnit, scheduleEvery, scheduleSecondDay } = schedule;
   if (scheduleUnit === undefined) return t('schedules.repeats.once');

@@ -1,4 +1,5 @@
 import { groupBy } from '../../domain/groupBy';
+import { compareArchivedLast } from '../../domain/ordering';
 import type { Plan } from '../../domain/plan';
 import type { Account, Item } from '../../domain/records';
 import type { Entry } from '../../engine/items/itemEntries';
@@ -11,7 +12,7 @@ interface ItemFilter {
   query: string;
 }
 
-function createEntryTest(plan: Plan, { kind, query }: ItemFilter): (entry: Entry) => boolean {
+function createEntryFilter(plan: Plan, { kind, query }: ItemFilter): (entry: Entry) => boolean {
   const lowerCaseQuery = query.toLowerCase();
   if (lowerCaseQuery === '') {
     return (entry) => (entry.type === 'item' ? entry.record.kind : 'recurring') === kind;
@@ -26,11 +27,11 @@ function createEntryTest(plan: Plan, { kind, query }: ItemFilter): (entry: Entry
 /** Lists the entries that pass `filter`, each group under the heading of its account. */
 export function listRows(plan: Plan, entries: readonly Entry[], filter: ItemFilter): ItemsRow[] {
   const groups = groupBy(
-    entries.filter(createEntryTest(plan, filter)),
+    entries.filter(createEntryFilter(plan, filter)),
     ({ record }) => record.accountId,
   );
   return plan.accounts
     .filter((account) => groups.has(account.id))
-    .sort((a, b) => Number(a.archived) - Number(b.archived))
+    .sort(compareArchivedLast)
     .flatMap((record): ItemsRow[] => [{ type: 'account', record }, ...groups.get(record.id)!]);
 }

@@ -20,7 +20,6 @@ export function AmountStep({
   const form = useEditorForm<{ amount: Money }>({
     inputTypes: { amount: 'money' },
     initialInput: { amount: toMoney(Math.abs(posting.amount)) },
-    buildResult: (input) => input,
     validateResult: (result) =>
       validateFields({ amount: COLLECTIONS.items.fields.expected }, result),
   });

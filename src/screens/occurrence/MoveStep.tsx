@@ -22,7 +22,6 @@ export function MoveStep({
   const form = useEditorForm<{ date: Day }>({
     inputTypes: { date: 'day' },
     initialInput: { date: posting.date },
-    buildResult: (input) => input,
     validateResult: ({ date }) => validateUpcomingDate('date', date, today),
   });
   return (

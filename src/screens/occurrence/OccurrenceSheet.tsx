@@ -4,7 +4,7 @@ import type { PlanEdit } from '../../domain/plan';
 import type { Posting } from '../../engine/accounts/postings';
 import { useAppSelector } from '../../state/hooks';
 import { selectViewedScenario } from '../../state/selectors/viewSelectors';
-import { usePostingTitle } from '../shared/usePostingTitle';
+import { usePostingTitle } from '../shared/postings/usePostingTitle';
 import { usePlanEditor } from '../shared/usePlanEditor';
 import { AmountStep } from './AmountStep';
 import { MenuStep } from './MenuStep';

@@ -1,4 +1,5 @@
 import type { Day } from '../../domain/day';
+import { compareDates } from '../../domain/ordering';
 import type { DebtEvent, Item, ItemChange } from '../../domain/records';
 import type { ScenarioRecords } from '../../domain/scenarioRecords';
 
@@ -14,5 +15,5 @@ export function listOverrides({ items, itemChanges, debtEvents }: ScenarioRecord
     ...itemChanges.map((record): Override => ({ type: 'change', record, date: record.from })),
     ...items.map((record): Override => ({ type: 'item', record, date: record.start })),
     ...debtEvents.map((record): Override => ({ type: 'debtEvent', record, date: record.date })),
-  ].sort((a, b) => a.date - b.date);
+  ].sort(compareDates);
 }

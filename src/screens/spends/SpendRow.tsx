@@ -4,7 +4,7 @@ import { findById } from '../../domain/plan';
 import type { Spend } from '../../domain/records';
 import { useFormat } from '../../i18n/format';
 import { useAppSelector } from '../../state/hooks';
-import { useCategoryLookup } from '../shared/useCategoryLookup';
+import { useCategoryLookup } from '../shared/categories/useCategoryLookup';
 import type { SpendSheetTarget } from './SpendSheet';
 
 interface SpendRowProps {

@@ -1,4 +1,5 @@
 import { createSelector } from '@reduxjs/toolkit';
+import { isExpiredOneOff } from '../../domain/scenarioRecords';
 import { listBalanceReviews } from '../../engine/checkIn/balanceReview';
 import type { RootState } from '../rootReducer';
 import { selectPlan, selectToday } from './planSelectors';
@@ -30,12 +31,8 @@ export const selectOverdueExtras = createSelector([selectBaseline], (baseline) =
   listPendingExtras(baseline).filter(({ event }) => event.date < baseline.today),
 );
 
-/** Lists the one-offs of scenarios whose date has passed, and which therefore cost nothing. */
 export const selectExpiredScenarioItems = createSelector(
   [(state: RootState) => state.plan.items, selectToday],
   (items, today) =>
-    items.filter(
-      (item) =>
-        item.scenarioId !== undefined && item.scheduleUnit === undefined && item.start < today,
-    ),
+    items.filter((item) => item.scenarioId !== undefined && isExpiredOneOff(item, today)),
 );

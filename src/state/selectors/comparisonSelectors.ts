@@ -4,6 +4,7 @@ import type { Scenario } from '../../domain/records';
 import type { ForecastView } from '../../engine/views/view';
 import type { RootState } from '../rootReducer';
 import { selectForecastView, selectScenarioView } from './forecastSelectors';
+import { selectHasScenarios } from './planSelectors';
 import { selectViewedScenario } from './viewSelectors';
 
 export interface ScenarioView {
@@ -16,8 +17,6 @@ export interface Comparison {
   viewed: ScenarioView;
   compared: ScenarioView;
 }
-
-export const selectHasScenarios = (state: RootState) => state.plan.scenarios.length > 0;
 
 /** Returns the chosen second scenario, or another one while the chosen one is in view. */
 function selectComparedScenario(state: RootState): Scenario | undefined {

@@ -8,3 +8,7 @@ export const selectActiveAccounts = createSelector(
   [(state: RootState) => state.plan.accounts],
   (accounts) => accounts.filter((account) => !account.archived),
 );
+
+export const selectHasActiveAccounts = (state: RootState) => selectActiveAccounts(state).length > 0;
+
+export const selectHasScenarios = (state: RootState) => state.plan.scenarios.length > 0;

@@ -31,7 +31,7 @@ export function AccountRow({ account }: { account: Account }) {
       subtitle={describeAccount(t, account)}
       value={useFormat().formatMoney(account.balance)}
       valueTone={getBalanceTone(account.balance)}
-      valueCaption={t('accounts.asOf', { date: account.balanceDate })}
+      valueCaption={t('common.onDate', { date: account.balanceDate })}
       onPress={() => navigation.navigate('AccountEditor', { accountId: account.id })}
     />
   );

@@ -5,7 +5,7 @@ import { Notice } from '../../../components/ui/Notice';
 import { RadioList } from '../../../components/ui/RadioList';
 import { deleteRecords } from '../../../domain/edits/deleteRecords';
 import { listTransfersBetween, reassignAccount } from '../../../domain/edits/reassignAccount';
-import type { Plan, PlanEdit } from '../../../domain/plan';
+import { usesAccount, type Plan, type PlanEdit } from '../../../domain/plan';
 import type { Account } from '../../../domain/records';
 import { useAppSelector } from '../../../state/hooks';
 import { selectPlan } from '../../../state/selectors/planSelectors';
@@ -14,11 +14,9 @@ import { useAccountOptions } from '../../shared/useRecordOptions';
 const DEPENDENT_COLLECTIONS = ['items', 'budgets', 'spends', 'debts'] as const;
 
 function countDependents(plan: Plan, id: string) {
-  const usesAccount = (record: { accountId?: string; toAccountId?: string }) =>
-    record.accountId === id || record.toAccountId === id;
   return DEPENDENT_COLLECTIONS.map((collection) => ({
     collection,
-    count: plan[collection].filter(usesAccount).length,
+    count: plan[collection].filter((record) => usesAccount(record, id)).length,
   })).filter(({ count }) => count > 0);
 }
 
@@ -46,7 +44,7 @@ export function DeleteAccountDialog({ account, onDelete, onCancel }: DeleteAccou
 
   return (
     <DeleteDialog
-      title={t('accounts.delete.title', { name })}
+      title={t('common.deleteTitle', { name })}
       message={records ? t('accounts.delete.question', { records }) : t('accounts.delete.unused')}
       onDelete={() =>
         onDelete(targetId === undefined ? deleteRecords([id]) : reassignAccount(id, targetId))

@@ -15,7 +15,7 @@ interface MissingAnswerProps {
   purchase: PurchaseInput | undefined;
 }
 
-/** Says what is needed before there can be an answer. */
+/** States what is needed before there can be an answer. */
 export function MissingAnswer({ form, purchase }: MissingAnswerProps) {
   const { t } = useTranslation();
   const account = useAppSelector((state) => findById(state.plan.accounts, purchase?.accountId));

@@ -6,7 +6,7 @@ import { LineChart } from '../../../components/charts/LineChart';
 import { Card } from '../../../components/ui/Card';
 import { Notice } from '../../../components/ui/Notice';
 import type { Affordability, PurchaseOutcome } from '../../../engine/answers/affordability';
-import { HeadlineBalance } from '../../shared/HeadlineBalance';
+import { HeadlineBalance } from '../../../components/ui/HeadlineBalance';
 
 const CHART_HEIGHT = 150;
 

@@ -25,7 +25,7 @@ export function PurchaseFields({ form }: { form: FormFields<PurchaseInput> }) {
       <Card>
         <TileGrid>
           <MoneyField form={form} name="amount" label={t('common.amount')} autoFocus />
-          <AccountField form={form} name="accountId" label={t('answers.afford.account')} />
+          <AccountField form={form} name="accountId" label={t('common.paidFrom')} />
         </TileGrid>
       </Card>
     </>

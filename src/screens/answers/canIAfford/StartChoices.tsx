@@ -36,7 +36,7 @@ export function StartChoices({ label, answer, choice, onChange }: StartChoicesPr
         label={label}
         options={Array.from(choiceByDate, ([date, each]) => ({
           value: date,
-          title: date === today ? t('answers.afford.today') : formatDay(date),
+          title: date === today ? t('common.today') : formatDay(date),
           subtitle: t(`answers.afford.choices.${each}`),
         }))}
         value={getChosenOutcome(answer, choice).range.first}

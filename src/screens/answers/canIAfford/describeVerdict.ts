@@ -2,7 +2,7 @@ import type { TFunction } from 'i18next';
 import type { Affordability } from '../../../engine/answers/affordability';
 import type { AnswerHeadlineProps } from '../components/AnswerHeadline';
 
-/** Words the yes or no for paying at once. */
+/** Describes whether an immediate purchase fits. */
 export function describeVerdict(t: TFunction, answer: Affordability): AnswerHeadlineProps {
   const { account, immediate, expected, worst, searchEnd } = answer;
   const { name } = account;
@@ -10,16 +10,16 @@ export function describeVerdict(t: TFunction, answer: Affordability): AnswerHead
   const breach = account.type === 'credit' ? 'pastLimit' : 'belowZero';
 
   if (answer.fitsImmediately) {
-    const isLasting = laterShortDate === undefined;
+    const hasNoLaterShortfall = laterShortDate === undefined;
     const sentences = [
       t(`answers.afford.stays.${breach}`, { name, date: range.last }),
       worst?.range.first !== range.first && t('answers.afford.notInWorstCase'),
-      !isLasting && t('answers.afford.laterShort', { date: laterShortDate }),
+      !hasNoLaterShortfall && t('answers.afford.laterShort', { date: laterShortDate }),
     ];
     return {
-      tone: isLasting ? 'positive' : 'warning',
+      tone: hasNoLaterShortfall ? 'positive' : 'warning',
       icon: 'checkmark-circle-outline',
-      figure: t(isLasting ? 'answers.afford.yes' : 'answers.afford.yesForNow'),
+      figure: t(hasNoLaterShortfall ? 'answers.afford.yes' : 'answers.afford.yesForNow'),
       sentence: sentences.filter(Boolean).join(' '),
     };
   }

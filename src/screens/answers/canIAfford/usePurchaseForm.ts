@@ -16,7 +16,6 @@ export function usePurchaseForm() {
   return useEditorForm<PurchaseInput>({
     inputTypes: { amount: 'money', name: 'text' },
     initialInput: { frequency: 'once', accountId: useAppSelector(selectDefaultAccountId) },
-    buildResult: (input) => input,
     validateResult: (result) => validateFields(PURCHASE_FIELDS, result),
   });
 }

@@ -23,7 +23,7 @@ export function listShortAccounts({ accounts }: SafeToSpend): AccountSurplus[] {
   return accounts.filter(({ surplus }) => surplus < 0);
 }
 
-/** Words the tile. The sheet shares its title. */
+/** Describes the tile. The sheet shares its title. */
 export function describeSafeToSpend(t: TFunction, answer: SafeToSpend, today: Day) {
   const { amount, accounts, range } = answer;
   const shortCaption = describeShortAccounts(t, listShortAccounts(answer), amount > 0);

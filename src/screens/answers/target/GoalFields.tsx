@@ -37,7 +37,7 @@ export function GoalFields({ form }: { form: FormFields<SavingGoal> }) {
       <PickerField
         form={form}
         name="sourceId"
-        label={t('answers.target.source')}
+        label={t('common.paidFrom')}
         options={[...sourceOptions, { value: undefined, label: t('answers.target.outside') }]}
       />
       <DateField form={form} name="start" label={t('answers.target.start')} />

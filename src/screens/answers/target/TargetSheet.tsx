@@ -34,7 +34,6 @@ export function TargetSheet({ account, target, onClose }: TargetSheetProps) {
   const form = useEditorForm<SavingGoal>({
     inputTypes: { deadline: 'day', start: 'day' },
     initialInput,
-    buildResult: (input) => input,
     validateResult: (result) => validateFields(GOAL_FIELDS, result),
   });
   const goal = useLiveResult(form);

@@ -6,7 +6,7 @@ import { findCategoryByName } from '../../../domain/categoryNames';
 import { listOverlappingOutflows } from '../../../engine/budgets/overlap';
 import { useAppSelector } from '../../../state/hooks';
 import { selectPlan, selectToday } from '../../../state/selectors/planSelectors';
-import { CategoryField } from '../../shared/CategoryField';
+import { CategoryField } from '../../shared/categories/CategoryField';
 import type { BudgetForm } from '../useBudgetForm';
 
 function OverlapNotice({ categoryId }: { categoryId: string }) {

@@ -10,7 +10,7 @@ import { Text } from '../../../components/ui/Text';
 import type { Budget } from '../../../domain/records';
 import type { BudgetCard } from '../../../engine/budgets/cards';
 import { useFormat } from '../../../i18n/format';
-import { describeDayRange } from '../../shared/describeDayRange';
+import { describeDayRange } from '../../../i18n/describeDayRange';
 import type { SpendSheetTarget } from '../../spends/SpendSheet';
 import { describeBudgetCard, type BudgetCardDescription } from '../describeBudgetCard';
 import { useBudgetIconLookup } from '../useBudgetIconLookup';

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useAppSelector } from '../../../state/hooks';
-import { SuggestedNameField } from '../../shared/SuggestedNameField';
+import { SuggestedNameField } from '../../../components/forms/SuggestedNameField';
 import type { BudgetForm } from '../useBudgetForm';
 
 export function BudgetNameField({ form }: { form: BudgetForm }) {

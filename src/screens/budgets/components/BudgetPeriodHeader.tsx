@@ -11,7 +11,7 @@ import type { Budget } from '../../../domain/records';
 import type { BudgetCard } from '../../../engine/budgets/cards';
 import { useFormat } from '../../../i18n/format';
 import { useAppSelector } from '../../../state/hooks';
-import { describeDayRange } from '../../shared/describeDayRange';
+import { describeDayRange } from '../../../i18n/describeDayRange';
 import { describeBudgetCard } from '../describeBudgetCard';
 import { BudgetFigures } from './BudgetFigures';
 

@@ -48,7 +48,7 @@ export function DayCell({ day, net, balance, alertLevel, isToday, onOpenDay }: D
   const { formatLongDay, formatRoundedMoney, formatSignedRoundedMoney } = useFormat();
   const label = joinLabelParts([
     formatLongDay(day),
-    isToday ? t('calendar.today') : undefined,
+    isToday ? t('common.today') : undefined,
     t('calendar.dayFigures', { net, balance }),
     alertLevel && t(`calendar.alerts.${alertLevel}`),
   ]);

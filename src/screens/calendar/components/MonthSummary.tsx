@@ -29,13 +29,13 @@ export function MonthSummary({ monthIndex }: { monthIndex: number }) {
           },
           {
             align: 'center',
-            label: t('calendar.summary.lowest'),
+            label: t('common.lowestBalance'),
             value: formatMoney(lowestBalance),
             tone: getBalanceTone(lowestBalance),
           },
           {
             align: 'end',
-            label: t('calendar.summary.closing'),
+            label: t('common.closingBalance'),
             value: formatMoney(closingBalance),
             tone: getBalanceTone(closingBalance),
           },

@@ -5,7 +5,7 @@ import { ListRow } from '../../../components/ui/ListRow';
 import { groupBy } from '../../../domain/groupBy';
 import { useAppSelector } from '../../../state/hooks';
 import { selectPlan } from '../../../state/selectors/planSelectors';
-import { useCategoryLookup } from '../../shared/useCategoryLookup';
+import { useCategoryLookup } from '../../shared/categories/useCategoryLookup';
 
 const CATEGORISED_COLLECTIONS = ['items', 'budgets', 'spends'] as const;
 

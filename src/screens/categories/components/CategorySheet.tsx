@@ -10,7 +10,7 @@ import { saveRecord } from '../../../domain/edits/saveRecords';
 import type { Category } from '../../../domain/records';
 import { validateEnteredCategory } from '../../../domain/validation/entryRules';
 import { useAppSelector } from '../../../state/hooks';
-import { getNextCategoryColor } from '../../shared/categoryColors';
+import { getNextCategoryColor } from '../../shared/categories/categoryColors';
 import { useEditedRecord } from '../../shared/useEditedRecord';
 import { usePlanEditor } from '../../shared/usePlanEditor';
 import { ColorField } from './ColorField';
@@ -25,7 +25,6 @@ export function CategorySheet({ categoryId, onClose }: { categoryId?: string; on
   const form = useEditorForm<Category>({
     inputTypes: { name: 'text' },
     initialInput: existing ?? { id, colour: getNextCategoryColor(categories) },
-    buildResult: (input) => input,
     validateResult: (category) => validateEnteredCategory(category, categories),
   });
 
@@ -42,7 +41,7 @@ export function CategorySheet({ categoryId, onClose }: { categoryId?: string; on
   if (existing && isDeleting) {
     return (
       <DeleteDialog
-        title={t('categories.deleteTitle', { name: existing.name })}
+        title={t('common.deleteTitle', { name: existing.name })}
         message={t('categories.deleteMessage')}
         onDelete={deleteCategory}
         onCancel={() => setIsDeleting(false)}

@@ -3,7 +3,7 @@ import { getCashflowTone } from '../../../components/ui/amountTones';
 import { CheckRow } from '../../../components/ui/CheckRow';
 import { isEntryIncluded, type ReviewEntry } from '../../../engine/checkIn/balanceReview';
 import { useFormat } from '../../../i18n/format';
-import { usePostingTitle } from '../../shared/usePostingTitle';
+import { usePostingTitle } from '../../shared/postings/usePostingTitle';
 import type { AnswerState } from '../useReviewAnswers';
 
 export function EntryCheckRow({

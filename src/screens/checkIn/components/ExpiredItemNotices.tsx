@@ -13,7 +13,7 @@ interface ExpiredItemNoticesProps {
   scenarioIds?: readonly (string | undefined)[];
 }
 
-/** Points out the one-offs of scenarios whose date has passed, since they now look free. */
+/** Flags the one-offs of scenarios whose date has passed, which the forecast omits. */
 export function ExpiredItemNotices({ scenarioIds }: ExpiredItemNoticesProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();

@@ -9,7 +9,7 @@ import { DEFAULT_CONFIRMATION } from '../../../engine/edits/confirmBalances';
 import { useAppSelector } from '../../../state/hooks';
 import { selectBalanceReviews } from '../../../state/selectors/checkInSelectors';
 import { useConfirmBalances } from '../useConfirmBalances';
-import { usePostingTitle } from '../../shared/usePostingTitle';
+import { usePostingTitle } from '../../shared/postings/usePostingTitle';
 import { QuestionNotice } from './QuestionNotice';
 
 const NAMED_CHANGE_COUNT = 3;

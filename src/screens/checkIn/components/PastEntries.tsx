@@ -12,7 +12,7 @@ import {
 } from '../../../engine/checkIn/balanceReview';
 import { useFormat } from '../../../i18n/format';
 import type { CheckInForm } from '../useCheckInForm';
-import { usePostingTitle } from '../../shared/usePostingTitle';
+import { usePostingTitle } from '../../shared/postings/usePostingTitle';
 import type { AnswerState } from '../useReviewAnswers';
 import { EntryCheckRow } from './EntryCheckRow';
 import { EntryGroup } from './EntryGroup';

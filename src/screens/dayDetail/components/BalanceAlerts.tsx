@@ -5,7 +5,7 @@ import { listBalanceAlerts } from '../../../engine/views/balanceAlerts';
 import type { ForecastView } from '../../../engine/views/view';
 import { ALERT_STYLES } from '../../shared/alertStyles';
 
-/** Names each account that is short on `day`, which a healthy total would hide. */
+/** Names each account that is short on `day`, which a positive total would hide. */
 export function BalanceAlerts({ view, day }: { view: ForecastView; day: Day }) {
   const { t } = useTranslation();
   return listBalanceAlerts(view, day).map(({ account, level, breach, balance }) => (

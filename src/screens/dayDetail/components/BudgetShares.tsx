@@ -4,7 +4,7 @@ import { ListRow } from '../../../components/ui/ListRow';
 import { sumMoney } from '../../../domain/money';
 import type { Posting } from '../../../engine/accounts/postings';
 import { useFormat } from '../../../i18n/format';
-import { PostingRow } from '../../shared/PostingRow';
+import { PostingRow } from '../../shared/postings/PostingRow';
 
 const MAX_UNFOLDED_COUNT = 4;
 
@@ -13,7 +13,7 @@ interface BudgetSharesProps {
   showsAccounts: boolean;
 }
 
-/** A day's budget shares. Many start as one total, so that they do not bury the day's bills. */
+/** A day's budget shares. Above MAX_UNFOLDED_COUNT, they start collapsed into one total. */
 export function BudgetShares({ shares, showsAccounts }: BudgetSharesProps) {
   const { t } = useTranslation();
   const { formatSignedMoney } = useFormat();

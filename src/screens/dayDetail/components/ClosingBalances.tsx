@@ -5,7 +5,7 @@ import { FigureRow } from '../../../components/ui/FigureRow';
 import type { Money } from '../../../domain/money';
 import type { Lines } from '../../../engine/series';
 import { useFormat } from '../../../i18n/format';
-import { HeadlineBalance } from '../../shared/HeadlineBalance';
+import { HeadlineBalance } from '../../../components/ui/HeadlineBalance';
 
 const RANGE_LINES = ['worst', 'best'] as const;
 
@@ -14,7 +14,7 @@ export function ClosingBalances({ balances }: { balances: Lines<Money> }) {
   const { formatMoney } = useFormat();
   return (
     <View className="gap-2 rounded-card bg-inset px-4 py-3">
-      <HeadlineBalance label={t('dayDetail.closingBalance')} balance={balances.expected} />
+      <HeadlineBalance label={t('common.closingBalance')} balance={balances.expected} />
       <FigureRow
         figures={RANGE_LINES.map((line) => ({
           label: t(`forecast.lines.${line}`),

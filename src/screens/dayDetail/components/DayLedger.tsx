@@ -7,7 +7,7 @@ import { ValueRow } from '../../../components/ui/ValueRow';
 import type { Posting } from '../../../engine/accounts/postings';
 import type { DayDetail } from '../../../engine/views/dayDetail';
 import { useFormat } from '../../../i18n/format';
-import { PostingRow } from '../../shared/PostingRow';
+import { PostingRow } from '../../shared/postings/PostingRow';
 import { BudgetShares } from './BudgetShares';
 
 interface DayLedgerProps {

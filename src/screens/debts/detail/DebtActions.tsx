@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { QuickAction } from '../../../components/ui/QuickAction';
-import { DEBT_EVENT_STYLES } from '../../shared/describeDebtEvent';
+import { DEBT_EVENT_STYLES } from '../../shared/debts/describeDebtEvent';
 import type { DebtViewProps } from '../debtViewProps';
 import { listUsualEventTypes } from '../eventTypes';
 

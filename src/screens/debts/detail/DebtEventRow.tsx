@@ -5,7 +5,7 @@ import type { Money } from '../../../domain/money';
 import type { DebtEvent } from '../../../domain/records';
 import { useFormat } from '../../../i18n/format';
 import { getLongRunProjection } from '../../../state/selectors/debtSelectors';
-import { DEBT_EVENT_STYLES } from '../../shared/describeDebtEvent';
+import { DEBT_EVENT_STYLES } from '../../shared/debts/describeDebtEvent';
 import type { DebtViewProps } from '../debtViewProps';
 import { describeEventStatus } from './describeEventStatus';
 

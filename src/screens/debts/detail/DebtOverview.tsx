@@ -7,11 +7,11 @@ import { LineChart } from '../../../components/charts/LineChart';
 import { Card } from '../../../components/ui/Card';
 import { Chip } from '../../../components/ui/Chip';
 import { getAmountOwed } from '../../../engine/debtInsights/balances';
-import { getFinalPayoffDate } from '../../../engine/debtInsights/longRun';
+import { getFinalPayoffDate } from '../../../engine/debts/payoff';
 import { getLongRunPayoff } from '../../../state/selectors/debtSelectors';
-import { describePayoff } from '../../shared/describePayoff';
-import { HeadlineBalance } from '../../shared/HeadlineBalance';
-import { ViewedScenarioPicker } from '../../shared/viewPickers';
+import { describePayoff } from '../../shared/debts/describePayoff';
+import { HeadlineBalance } from '../../../components/ui/HeadlineBalance';
+import { ViewedScenarioPicker } from '../../shared/viewSelection/viewPickers';
 import { getChartRange } from '../chartRange';
 import type { DebtViewProps } from '../debtViewProps';
 import { StatusLine } from '../StatusLine';
@@ -24,7 +24,7 @@ function useChartData({ projection, debtProjection }: DebtViewProps): ChartData 
     return {
       range: getChartRange(
         { first: start, last: projection.end },
-        getFinalPayoffDate(debtProjection),
+        getFinalPayoffDate(debtProjection.payoff),
       ),
       series: [{ label: t('debts.detail.chartSeries'), tone: 'positive', start, values: balances }],
     };

@@ -13,7 +13,7 @@ export function DebtTiles({ projection, debtProjection }: DebtViewProps) {
   const [nextRow] = listUpcomingRows(debtProjection);
   const longRun = getLongRunPayoff(projection, debtProjection);
   const paymentCaptions: string[] = [];
-  if (nextRow) paymentCaptions.push(t('debts.detail.onDate', { date: nextRow.date }));
+  if (nextRow) paymentCaptions.push(t('common.onDate', { date: nextRow.date }));
   if (nextRow?.extra)
     paymentCaptions.push(t('debts.detail.includesExtra', { amount: nextRow.extra }));
 

@@ -14,7 +14,7 @@ import { projectDebt } from '../../../engine/debts/projectDebt';
 import { useFormat } from '../../../i18n/format';
 import { useAppDispatch } from '../../../state/hooks';
 import { viewChanged } from '../../../state/slices/viewSlice';
-import { describePayoff } from '../../shared/describePayoff';
+import { describePayoff } from '../../shared/debts/describePayoff';
 import { getScenarioName } from '../../shared/scenarioName';
 import type { DebtViewProps } from '../debtViewProps';
 import { StatusLine } from '../StatusLine';
@@ -43,7 +43,7 @@ export function ScenarioOutcomeCard({
   }, [plan, today, scenarioId, debt, end]);
 
   const name = getScenarioName(t, scenario);
-  const badge = scenarioId === projection.scenarioId ? t('debts.scenarios.inView') : undefined;
+  const badge = scenarioId === projection.scenarioId ? t('scenarios.inView') : undefined;
   const status = describePayoff(t, outcome.payoff, longRun?.date);
   const figures = [
     {

@@ -23,7 +23,7 @@ function describeTiming(
   });
 }
 
-/** Says, one fact per line, when `event` counts and under which scenario. */
+/** States, one fact per line, when `event` counts and under which scenario. */
 export function describeEventStatus(
   t: TFunction,
   event: DebtEvent,

@@ -8,8 +8,8 @@ import type { BalanceQuestion } from '../../../domain/debts/debtBalance';
 import { findById } from '../../../domain/plan';
 import type { Debt } from '../../../domain/records';
 import { useAppSelector } from '../../../state/hooks';
-import { describeDebtEvent } from '../../shared/describeDebtEvent';
-import { toggleId } from '../toggleId';
+import { describeDebtEvent } from '../../shared/debts/describeDebtEvent';
+import { toggleId } from '../../../components/forms/toggleId';
 
 interface BalanceQuestionsSheetProps {
   debt: Debt;

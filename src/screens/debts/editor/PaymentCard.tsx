@@ -74,7 +74,7 @@ export function PaymentCard({ form }: { form: FormFields<DebtInput> }) {
       <AccountField
         form={form}
         name="accountId"
-        label={t('debtEditor.account')}
+        label={t('common.paidFrom')}
         hint={t(hasAccount ? 'debtEditor.accountHint' : 'debtEditor.noAccountHint')}
         noneLabel={t('debts.terms.noAccount')}
       />

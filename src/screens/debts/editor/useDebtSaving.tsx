@@ -4,6 +4,7 @@ import { Dialog } from '../../../components/overlays/Dialog';
 import { listBalanceQuestions, type BalanceQuestion } from '../../../domain/debts/debtBalance';
 import { findById } from '../../../domain/plan';
 import type { Account, Debt } from '../../../domain/records';
+import { isSameBalance } from '../../../domain/settlements';
 import { rebaseChangedTerms } from '../../../engine/debtInsights/termsChange';
 import { findUnconfirmedPayer, saveEditedDebt } from '../../../engine/edits/saveEditedDebt';
 import { createId } from '../../../state/createId';
@@ -52,8 +53,7 @@ export function useDebtSaving(onSaved: () => void) {
 
   /** A check-in can restate the stored debt, which a balance that was not edited must follow. */
   function refreshBalance(debt: Debt): Debt {
-    const initial = findById(initialDebts, debt.id);
-    if (initial?.balance !== debt.balance || initial.balanceDate !== debt.balanceDate) return debt;
+    if (!isSameBalance(findById(initialDebts, debt.id), debt)) return debt;
     const { balance, balanceDate } = findById(store.getState().plan.debts, debt.id) ?? debt;
     return { ...debt, balance, balanceDate };
   }

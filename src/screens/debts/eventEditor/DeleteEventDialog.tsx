@@ -4,7 +4,7 @@ import { isInDebtBalance } from '../../../domain/debts/debtBalance';
 import { deleteRecords } from '../../../domain/edits/deleteRecords';
 import type { Debt, DebtEvent } from '../../../domain/records';
 import { useAppSelector } from '../../../state/hooks';
-import { describeDebtEvent } from '../../shared/describeDebtEvent';
+import { describeDebtEvent } from '../../shared/debts/describeDebtEvent';
 import { usePlanEditor } from '../../shared/usePlanEditor';
 
 interface DeleteEventDialogProps {

@@ -21,7 +21,7 @@ function describeEffect(t: TFunction, effect: ExtraEffect): string {
     : payoff;
 }
 
-/** Says, while the user types, when an extra payment will be taken and what it saves. */
+/** States, while the user types, when an extra payment will be taken and what it saves. */
 export function ExtraPreview({
   form,
   debt,

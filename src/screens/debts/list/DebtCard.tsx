@@ -11,7 +11,7 @@ import { getAmountOwed } from '../../../engine/debtInsights/balances';
 import { listDebtWarnings } from '../../../engine/debtInsights/warnings';
 import { useFormat } from '../../../i18n/format';
 import { getLongRunPayoff } from '../../../state/selectors/debtSelectors';
-import { describePayoff } from '../../shared/describePayoff';
+import { describePayoff } from '../../shared/debts/describePayoff';
 import { DEBT_STYLES } from '../debtStyles';
 import type { DebtViewProps } from '../debtViewProps';
 import { describeDebtType } from '../describeDebtType';

@@ -10,8 +10,8 @@ import { listPayoffCandidates } from '../../../engine/payoffPlan/participants';
 import type { Projection } from '../../../engine/projectPlan';
 import { useFormat } from '../../../i18n/format';
 import { getDebtFreeDate } from '../../../state/selectors/debtSelectors';
-import { HeadlineBalance } from '../../shared/HeadlineBalance';
-import { ViewedScenarioPicker } from '../../shared/viewPickers';
+import { HeadlineBalance } from '../../../components/ui/HeadlineBalance';
+import { ViewedScenarioPicker } from '../../shared/viewSelection/viewPickers';
 import { useDebtFreeFormatter } from '../useDebtFreeFormatter';
 
 export const DebtsHeader = memo(function DebtsHeader({ projection }: { projection: Projection }) {

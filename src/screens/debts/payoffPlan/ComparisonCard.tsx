@@ -5,7 +5,7 @@ import { Card } from '../../../components/ui/Card';
 import { FittedText } from '../../../components/ui/FittedText';
 import { RowContainer } from '../../../components/ui/RowContainer';
 import { Text } from '../../../components/ui/Text';
-import { getFinalPayoffDate } from '../../../engine/debtInsights/longRun';
+import { getFinalPayoffDate } from '../../../engine/debts/payoff';
 import {
   PAYOFF_METHODS,
   type PayoffComparison,
@@ -46,7 +46,7 @@ function MethodColumn({ method, outcome, isChosen }: MethodColumnProps) {
   ];
   const order = outcome.debts.map((each, index) => ({
     label: t('payoffPlan.comparison.position', { position: index + 1, name: each.debt.name }),
-    value: formatDebtFree(getFinalPayoffDate(each)),
+    value: formatDebtFree(getFinalPayoffDate(each.payoff)),
   }));
 
   return (

@@ -34,12 +34,12 @@ export function LargestExtraNotice({
     return <Notice message={t('payoffPlan.largest.noAccount', { name: largest.debt.name })} />;
   }
 
-  const noRoomProps = { tone: 'warning', title: t('payoffPlan.largest.noRoomTitle') } as const;
+  const noSurplusProps = { tone: 'warning', title: t('payoffPlan.largest.noRoomTitle') } as const;
   if (largest.status === 'short') {
     const { account, date, recoveryDate } = largest.shortfall;
     return (
       <Notice
-        {...noRoomProps}
+        {...noSurplusProps}
         message={t('payoffPlan.largest.short', { name: account.name, date })}
       >
         {recoveryDate !== undefined && (
@@ -56,7 +56,7 @@ export function LargestExtraNotice({
   const { status, amount } = largest;
   if (amount === 0) {
     return status === 'limited' ? (
-      <Notice {...noRoomProps} message={t('payoffPlan.largest.noRoom')} />
+      <Notice {...noSurplusProps} message={t('payoffPlan.largest.noRoom')} />
     ) : null;
   }
   const isExceeded = status === 'limited' && monthlyExtra > amount;

@@ -9,7 +9,7 @@ import { getAmountOwed } from '../../../engine/debtInsights/balances';
 import type { DebtProjection } from '../../../engine/debts/projectDebt';
 import { useFormat } from '../../../i18n/format';
 import { describeDebtType } from '../describeDebtType';
-import { toggleId } from '../toggleId';
+import { toggleId } from '../../../components/forms/toggleId';
 import type { PayoffForm } from './usePayoffForm';
 
 interface PlanOptionsCardProps {

@@ -5,7 +5,7 @@ import { Button } from '../../../components/ui/Button';
 import { Card } from '../../../components/ui/Card';
 import { Text } from '../../../components/ui/Text';
 import type { PayoffOutcome } from '../../../engine/payoffPlan/comparePlans';
-import { describeDebtEvent } from '../../shared/describeDebtEvent';
+import { describeDebtEvent } from '../../shared/debts/describeDebtEvent';
 
 const FOLDED_STEP_COUNT = 8;
 

@@ -4,8 +4,9 @@ import { Picker } from '../../../components/overlays/Picker';
 import { Chip } from '../../../components/ui/Chip';
 import { Text } from '../../../components/ui/Text';
 import { useAppDispatch, useAppSelector } from '../../../state/hooks';
-import { selectComparison, selectHasScenarios } from '../../../state/selectors/comparisonSelectors';
+import { selectComparison } from '../../../state/selectors/comparisonSelectors';
 import { selectForecastView } from '../../../state/selectors/forecastSelectors';
+import { selectHasScenarios } from '../../../state/selectors/planSelectors';
 import { viewChanged } from '../../../state/slices/viewSlice';
 import { useScenarioOptions } from '../../shared/useRecordOptions';
 

@@ -1,7 +1,7 @@
 import type { TFunction } from 'i18next';
 import type { ScenarioOutcome } from '../../../engine/scenarios/scenarioOutcome';
 import type { Format } from '../../../i18n/format';
-import { describePayoff } from '../../shared/describePayoff';
+import { describePayoff } from '../../shared/debts/describePayoff';
 import {
   describeAmountChange,
   describePayoffChange,
@@ -16,7 +16,7 @@ export interface ComparisonRow {
   difference: Difference | undefined;
 }
 
-/** Words two outcomes side by side, with the change from the first to the second. */
+/** Describes two outcomes side by side, with the change from the first to the second. */
 export function listComparisonRows(
   t: TFunction,
   format: Format,
@@ -43,10 +43,10 @@ export function listComparisonRows(
 
   return [
     {
-      label: t('compare.lowest'),
+      label: t('common.lowestBalance'),
       cells: outcomes.map(({ lowest }) => ({
         value: formatBalance(lowest?.balance),
-        caption: lowest && t('forecast.callouts.onDate', { date: lowest.date }),
+        caption: lowest && t('common.onDate', { date: lowest.date }),
       })),
       difference: describeBalanceChange(from.lowest?.balance, to.lowest?.balance),
     },

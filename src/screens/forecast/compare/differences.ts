@@ -1,6 +1,6 @@
 import type { TFunction } from 'i18next';
 import { MEAN_MONTH_LENGTH, type Day } from '../../../domain/day';
-import type { Payoff } from '../../../engine/debts/payoff';
+import { getEndBalance, getFinalPayoffDate, type Payoff } from '../../../engine/debts/payoff';
 import type { Tone } from '../../../theme/tokens';
 
 /** Longer gaps between dates are rounded to months. */
@@ -62,15 +62,6 @@ export function describeShortChange(
   if (from === undefined) return { text: t('compare.difference.goesShort'), tone: 'negative' };
   if (to === undefined) return { text: t('compare.difference.avoidsShort'), tone: 'positive' };
   return describeDateChange(t, to - from, 'later');
-}
-
-/** Returns the day from which a debt stays at 0. */
-function getFinalPayoffDate(payoff: Payoff): Day | undefined {
-  return payoff.status === 'usedAgain' ? payoff.clearedAgainDate : payoff.date;
-}
-
-function getEndBalance(payoff: Payoff): number {
-  return 'endBalance' in payoff ? payoff.endBalance : 0;
 }
 
 /** Compares the final payoff dates, or failing that what is owed in five years. */

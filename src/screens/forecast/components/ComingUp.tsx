@@ -9,7 +9,7 @@ import { useAppSelector } from '../../../state/hooks';
 import { selectForecastView } from '../../../state/selectors/forecastSelectors';
 import { selectUpcomingPostings } from '../../../state/selectors/upcomingSelectors';
 import { PostingSheet } from '../../occurrence/PostingSheet';
-import { PostingRow } from '../../shared/PostingRow';
+import { PostingRow } from '../../shared/postings/PostingRow';
 
 export function ComingUp() {
   const { t } = useTranslation();

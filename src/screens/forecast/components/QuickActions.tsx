@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Card } from '../../../components/ui/Card';
 import { QuickAction } from '../../../components/ui/QuickAction';
-import { NewItemActions } from '../../shared/NewItemActions';
+import { NewItemActions } from '../../shared/items/NewItemActions';
 
 export function QuickActions() {
   const { t } = useTranslation();

@@ -11,6 +11,7 @@ import { Text } from '../../../components/ui/Text';
 import type { Item } from '../../../domain/records';
 import { useAppDispatch, useAppSelector } from '../../../state/hooks';
 import { preferencesChanged } from '../../../state/slices/preferencesSlice';
+import { useNameSuggestions } from '../../shared/items/useNameSuggestions';
 
 const MAX_SUGGESTION_COUNT = 6;
 
@@ -47,24 +48,20 @@ function ChecklistStep({ step, addedCount }: { step: keyof typeof STEPS; addedCo
   );
 }
 
-function BillSuggestions({ bills }: { bills: readonly Item[] }) {
+function BillSuggestions() {
   const { t } = useTranslation();
   const addItem = useAddBaselineItem();
-  const addedNames = new Set(bills.map(({ name }) => name.toLowerCase()));
-  const names = t('items.suggestions.expense', { returnObjects: true });
+  const names = useNameSuggestions('expense');
   return (
     <View className="flex-row flex-wrap gap-x-2">
-      {names
-        .filter((name) => !addedNames.has(name.toLowerCase()))
-        .slice(0, MAX_SUGGESTION_COUNT)
-        .map((name) => (
-          <Chip
-            key={name}
-            label={name}
-            accessibilityLabel={t('forecast.checklist.addBill', { name })}
-            onPress={() => addItem({ direction: 'out', name })}
-          />
-        ))}
+      {names.slice(0, MAX_SUGGESTION_COUNT).map((name) => (
+        <Chip
+          key={name}
+          label={name}
+          accessibilityLabel={t('forecast.checklist.addBill', { name })}
+          onPress={() => addItem({ direction: 'out', name })}
+        />
+      ))}
     </View>
   );
 }
@@ -99,7 +96,7 @@ export function SetupChecklist() {
       </View>
       <ChecklistStep step="pay" addedCount={payCount} />
       <ChecklistStep step="bills" addedCount={bills.length} />
-      {recurringItems.length > 0 && <BillSuggestions bills={bills} />}
+      {recurringItems.length > 0 && <BillSuggestions />}
       {isComplete && (
         <Button variant="tonal" label={t('forecast.checklist.finish')} onPress={dismissChecklist} />
       )}

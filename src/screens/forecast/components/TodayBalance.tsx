@@ -4,7 +4,7 @@ import { getStartingBalance, getViewRange } from '../../../engine/views/viewSumm
 import { useAppSelector } from '../../../state/hooks';
 import { selectIsViewOutdated } from '../../../state/selectors/checkInSelectors';
 import { selectForecastView } from '../../../state/selectors/forecastSelectors';
-import { HeadlineBalance } from '../../shared/HeadlineBalance';
+import { HeadlineBalance } from '../../../components/ui/HeadlineBalance';
 
 /** The balance that the forecast starts from. */
 export function TodayBalance() {

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/ui/Button';
 import { ListRow } from '../../../components/ui/ListRow';
 import type { ItemChange } from '../../../domain/records';
-import { useScenarioName } from '../../shared/useScenarioName';
+import { useScenarioName } from '../../shared/scenarioName';
 import { CHANGE_STYLES, describeChange } from './describeChange';
 
 /** Every skipped or moved payment adds a change, so an old item can have many. */

@@ -9,7 +9,7 @@ import type { ItemChange } from '../../../domain/records';
 import { validateRecord } from '../../../domain/validation/validateRecord';
 import type { Violation } from '../../../domain/validation/violation';
 
-/** A saved change, or the beginnings of a new one. */
+/** A saved change, or the initial fields of a new one. */
 export type InitialChange = Partial<ItemChange> & Pick<ItemChange, 'id' | 'type'>;
 
 interface ChangeSheetProps {
@@ -39,7 +39,6 @@ export function ChangeSheet(props: ChangeSheetProps) {
   const form = useEditorForm<ItemChange>({
     inputTypes: { from: 'day', until: 'day', amount: 'money' },
     initialInput: change,
-    buildResult: (input) => input,
     validateResult: validateChange,
   });
 

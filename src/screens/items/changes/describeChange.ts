@@ -14,7 +14,7 @@ export function getChangeMessage({ type, from, until, amount }: ItemChange) {
   return { key, values: { from, until: until ?? from, amount: amount ?? 0 } };
 }
 
-/** Words `change` without naming its item, as in "Paused from 1 Feb". */
+/** Describes `change` without naming its item, as in "Paused from 1 Feb". */
 export function describeChange(t: TFunction, change: ItemChange): string {
   const { key, values } = getChangeMessage(change);
   return t(`items.changes.${key}`, values);

@@ -11,9 +11,9 @@ import type { Occurrence } from '../../../engine/schedule/occurrences';
 import { useFormat } from '../../../i18n/format';
 import { useAppSelector } from '../../../state/hooks';
 import { selectToday } from '../../../state/selectors/planSelectors';
-import { getItemFlow, ITEM_FLOW_STYLES } from '../../shared/itemFlow';
-import { useCategoryLookup } from '../../shared/useCategoryLookup';
-import { useScenarioName } from '../../shared/useScenarioName';
+import { getItemFlow, ITEM_FLOW_STYLES } from '../../shared/items/itemFlow';
+import { useScenarioName } from '../../shared/scenarioName';
+import { useCategoryLookup } from '../../shared/categories/useCategoryLookup';
 import { describeSchedule } from '../describeSchedule';
 
 /** The fields of the next occurrence are separate props, so that `memo` compares them by value. */

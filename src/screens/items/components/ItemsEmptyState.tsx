@@ -4,7 +4,7 @@ import { EmptyState } from '../../../components/ui/EmptyState';
 import type { IconName } from '../../../components/ui/Icon';
 import type { Item } from '../../../domain/records';
 import { useAppSelector } from '../../../state/hooks';
-import { selectActiveAccounts } from '../../../state/selectors/planSelectors';
+import { selectHasActiveAccounts } from '../../../state/selectors/planSelectors';
 
 const KIND_ICONS: Record<Item['kind'], IconName> = {
   recurring: 'repeat-outline',
@@ -15,7 +15,7 @@ const KIND_ICONS: Record<Item['kind'], IconName> = {
 export function ItemsEmptyState({ kind, hasQuery }: { kind: Item['kind']; hasQuery: boolean }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const hasAccounts = useAppSelector(selectActiveAccounts).length > 0;
+  const hasAccounts = useAppSelector(selectHasActiveAccounts);
   if (hasQuery) {
     return (
       <EmptyState
@@ -33,7 +33,7 @@ export function ItemsEmptyState({ kind, hasQuery }: { kind: Item['kind']; hasQue
         title={t('items.list.noAccountTitle')}
         message={t('items.list.noAccountMessage')}
         action={{
-          label: t('items.addAccount'),
+          label: t('common.addAccount'),
           onPress: () => navigation.navigate('AccountEditor', {}),
         }}
       />

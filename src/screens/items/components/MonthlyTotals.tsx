@@ -7,7 +7,7 @@ import { Text } from '../../../components/ui/Text';
 import { getMonthlyTotals } from '../../../engine/items/monthlyTotals';
 import type { Projection } from '../../../engine/projectPlan';
 import { useFormat } from '../../../i18n/format';
-import { ITEM_FLOW_STYLES } from '../../shared/itemFlow';
+import { ITEM_FLOW_STYLES } from '../../shared/items/itemFlow';
 
 export function MonthlyTotals({ projection }: { projection: Projection }) {
   const { t } = useTranslation();

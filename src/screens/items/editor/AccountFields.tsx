@@ -9,7 +9,7 @@ import { selectActiveAccounts } from '../../../state/selectors/planSelectors';
 import { AccountField } from '../../shared/AccountField';
 import { findDestinationId, type ItemForm } from './useItemForm';
 
-/** Says what to do when the item needs an account that does not exist, and selects it once added. */
+/** States what to do when the item needs an account that does not exist, and selects it once added. */
 export function MissingAccountNotice({ form }: { form: ItemForm }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -30,7 +30,7 @@ export function MissingAccountNotice({ form }: { form: ItemForm }) {
       <Button
         icon="add"
         variant="secondary"
-        label={t('items.addAccount')}
+        label={t('common.addAccount')}
         onPress={() => navigation.navigate('AccountEditor', {})}
       />
     </Notice>

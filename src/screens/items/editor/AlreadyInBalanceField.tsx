@@ -5,6 +5,7 @@ import { CheckRow } from '../../../components/ui/CheckRow';
 import { listSettleableAccounts } from '../../../engine/items/itemDraft';
 import { useAppSelector } from '../../../state/hooks';
 import { selectPlan } from '../../../state/selectors/planSelectors';
+import { toggleId } from '../../../components/forms/toggleId';
 import type { ItemForm } from './useItemForm';
 
 /** Asks whether a new item that posts on the date of a stored balance is already part of it. */
@@ -15,11 +16,6 @@ export function AlreadyInBalanceField({ form }: { form: ItemForm }) {
   const field = useField(form, 'settledAccountIds');
   const settledIds = field.value as string[];
 
-  function toggleAccount(id: string) {
-    const otherIds = settledIds.filter((settledId) => settledId !== id);
-    field.onChange(settledIds.includes(id) ? otherIds : [...otherIds, id]);
-  }
-
   if (!draft) return null;
   return listSettleableAccounts(plan, draft.item).map(({ id, name, balance, balanceDate }) => (
     <CheckRow
@@ -27,7 +23,7 @@ export function AlreadyInBalanceField({ form }: { form: ItemForm }) {
       title={t('items.editor.alreadyInBalance', { balance })}
       subtitle={t('items.editor.alreadyInBalanceHint', { name, date: balanceDate })}
       isChecked={settledIds.includes(id)}
-      onPress={() => toggleAccount(id)}
+      onPress={() => field.onChange(toggleId(settledIds, id))}
     />
   ));
 }

@@ -43,7 +43,6 @@ export function AmountScopeSheet({ existing, draft, onSave, onClose }: AmountSco
       scope: 'fromDate',
       from: useAppSelector((state) => selectNextChangeDate(state, existing)),
     },
-    buildResult: (input) => input,
     validateResult: (input) => (input.scope === 'always' ? [] : validateFields(FROM_FIELD, input)),
   });
   const scopeField = useField(form, 'scope');

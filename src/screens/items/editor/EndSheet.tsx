@@ -24,7 +24,6 @@ export function EndSheet({ item, onEnd, onClose }: EndSheetProps) {
   const form = useEditorForm<{ end: Day }>({
     inputTypes: { end: 'day' },
     initialInput: { end: getLaterDay(today, lastPaid) },
-    buildResult: (input) => input,
     validateResult: (input) => [
       ...validateFields({ end: { type: 'day' } }, input),
       ...validateRecord('items', { ...item, ...input }),

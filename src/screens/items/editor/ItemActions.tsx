@@ -72,7 +72,7 @@ export function ItemActions({ form, item, overlay, onOverlayChange, onSave }: It
       {overlay === 'end' && <EndSheet item={item} onEnd={endItem} onClose={closeOverlay} />}
       {overlay === 'delete' && (
         <DeleteDialog
-          title={t('items.delete.title', { name: item.name })}
+          title={t('common.deleteTitle', { name: item.name })}
           message={t(item.scenarioId === undefined ? baselineMessage : 'items.delete.scenario')}
           onDelete={deleteItem}
           onCancel={closeOverlay}

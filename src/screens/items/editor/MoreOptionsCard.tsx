@@ -6,7 +6,7 @@ import { FoldingCard } from '../../../components/forms/FoldingCard';
 import { IntegerField, RateField } from '../../../components/forms/numberFields';
 import { useInputValue } from '../../../components/forms/useField';
 import { WEEKEND_SHIFTS } from '../../../domain/records';
-import { CategoryField } from '../../shared/CategoryField';
+import { CategoryField } from '../../shared/categories/CategoryField';
 import { END_RULES, hasTerms } from './itemInput';
 import type { ItemForm } from './useItemForm';
 

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useInputValue } from '../../../components/forms/useField';
-import { SuggestedNameField } from '../../shared/SuggestedNameField';
-import { useNameSuggestions } from '../../shared/useNameSuggestions';
+import { SuggestedNameField } from '../../../components/forms/SuggestedNameField';
+import { useNameSuggestions } from '../../shared/items/useNameSuggestions';
 import type { ItemForm } from './useItemForm';
 
 const MAX_SUGGESTION_COUNT = 6;

@@ -11,7 +11,7 @@ import type { Item } from '../../../domain/records';
 import type { UpcomingOccurrence } from '../../../engine/items/itemStatus';
 import type { ItemPreview } from '../../../engine/items/previewItem';
 import { useFormat } from '../../../i18n/format';
-import { useScenarioName } from '../../shared/useScenarioName';
+import { useScenarioName } from '../../shared/scenarioName';
 import { describeSchedule } from '../describeSchedule';
 
 interface PreviewCardProps {
@@ -60,7 +60,7 @@ function LowPointRow({ preview, scenarioId }: Omit<PreviewCardProps, 'item'>) {
         isFlat
         icon="trending-down-outline"
         tone={lowPoint.balance < 0 ? 'negative' : 'positive'}
-        title={t('items.preview.lowPoint')}
+        title={t('common.lowestBalance')}
         subtitle={formatDay(lowPoint.date)}
         value={formatMoney(lowPoint.balance)}
         valueTone={getBalanceTone(lowPoint.balance)}

@@ -9,7 +9,7 @@ import { SCHEDULE_UNITS } from '../../../domain/records';
 import { useFormat } from '../../../i18n/format';
 import { describeNth } from '../describeSchedule';
 import { AlreadyInBalanceField } from './AlreadyInBalanceField';
-import { listAskedFields, REPEATS } from './scheduleInput';
+import { listVisibleFields, REPEATS } from './scheduleInput';
 import type { ItemForm } from './useItemForm';
 
 const NTH_VALUES = [1, 2, 3, 4, -1];
@@ -84,15 +84,15 @@ function DayOfMonthField({ form }: { form: ItemForm }) {
 export function ScheduleFields({ form }: { form: ItemForm }) {
   const { t } = useTranslation();
   const repeat = useInputValue(form, 'repeat');
-  const askedFields = listAskedFields({
+  const visibleFields = listVisibleFields({
     repeat,
     anchor: useInputValue(form, 'anchor'),
     scheduleUnit: useInputValue(form, 'scheduleUnit'),
     scheduleEvery: useInputValue(form, 'scheduleEvery'),
   });
-  const asksWeekday = askedFields.includes('scheduleWeekday');
-  const asksDay = askedFields.includes('scheduleDayOfMonth');
-  const asksSecondDay = askedFields.includes('scheduleSecondDay');
+  const showsWeekday = visibleFields.includes('scheduleWeekday');
+  const showsDay = visibleFields.includes('scheduleDayOfMonth');
+  const showsSecondDay = visibleFields.includes('scheduleSecondDay');
 
   return (
     <>
@@ -108,12 +108,12 @@ export function ScheduleFields({ form }: { form: ItemForm }) {
         label={t('items.editor.repeat')}
         options={REPEATS.map((value) => ({ value, label: t(`schedules.repeats.${value}`) }))}
       />
-      {repeat === 'custom' && <IntervalFields form={form} hasAnchor={asksWeekday || asksDay} />}
-      {asksWeekday && <WeekdayFields form={form} />}
-      {(asksDay || asksSecondDay) && (
+      {repeat === 'custom' && <IntervalFields form={form} hasAnchor={showsWeekday || showsDay} />}
+      {showsWeekday && <WeekdayFields form={form} />}
+      {(showsDay || showsSecondDay) && (
         <TileGrid>
-          {asksDay && <DayOfMonthField form={form} />}
-          {asksSecondDay && (
+          {showsDay && <DayOfMonthField form={form} />}
+          {showsSecondDay && (
             <IntegerField
               form={form}
               name="scheduleSecondDay"

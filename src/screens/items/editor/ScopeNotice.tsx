@@ -7,7 +7,7 @@ import { useAppSelector } from '../../../state/hooks';
 import { selectViewedScenario } from '../../../state/selectors/viewSelectors';
 import type { ItemForm } from './useItemForm';
 
-/** Says whether Save changes the baseline or a scenario, wherever either could be expected. */
+/** States whether Save changes the baseline or a scenario, wherever either could be expected. */
 export function ScopeNotice({ form, isNew }: { form: ItemForm; isNew: boolean }) {
   const { t } = useTranslation();
   const scope = useInputValue(form, 'scenarioId') === undefined ? 'baseline' : 'scenario';

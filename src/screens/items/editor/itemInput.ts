@@ -6,7 +6,7 @@ import type { Violation } from '../../../domain/validation/violation';
 import type { ItemDraft } from '../../../engine/items/itemDraft';
 import { findNthPaymentDate } from '../../../engine/schedule/occurrences';
 import { listScheduledDays, type Schedule } from '../../../engine/schedule/scheduledDays';
-import { getItemFlow, type ItemFlow } from '../../shared/itemFlow';
+import { getItemFlow, type ItemFlow } from '../../shared/items/itemFlow';
 import { buildSchedule, toScheduleInput, type ScheduleInput } from './scheduleInput';
 
 export const END_RULES = ['never', 'date', 'count'] as const;

@@ -49,7 +49,7 @@ const NO_SCHEDULE: Required<Record<keyof ScheduleFields, undefined>> = {
 };
 
 /** Lists the fields that the chosen `repeat` asks for. The form shows and saves exactly these. */
-export function listAskedFields(input: Partial<ScheduleInput>): (keyof ScheduleFields)[] {
+export function listVisibleFields(input: Partial<ScheduleInput>): (keyof ScheduleFields)[] {
   const { repeat, anchor, scheduleUnit, scheduleEvery = 1 } = input;
   const weekdayFields = ['scheduleNth', 'scheduleWeekday'] as const;
   if (repeat === 'nthWeekday') return [...weekdayFields];
@@ -74,7 +74,7 @@ function pickExplicitDefaults(input: Partial<ScheduleInput>, unit: Schedule['sch
 
 export function buildSchedule(input: Partial<ScheduleInput>): ScheduleFields {
   const { repeat = 'once', weekendShift } = input;
-  const asked = Object.fromEntries(listAskedFields(input).map((field) => [field, input[field]]));
+  const asked = Object.fromEntries(listVisibleFields(input).map((field) => [field, input[field]]));
   const base = { ...NO_SCHEDULE, weekendShift };
   if (repeat === 'once' || repeat === 'custom') return { ...base, ...asked };
   const preset = PRESETS[repeat === 'nthWeekday' || repeat === 'twiceMonthly' ? 'monthly' : repeat];

@@ -5,7 +5,7 @@ import type { Scenario } from '../../../domain/records';
 import { validateRecord } from '../../../domain/validation/validateRecord';
 import { useAppSelector } from '../../../state/hooks';
 import { selectToday } from '../../../state/selectors/planSelectors';
-import { SuggestedNameField } from '../../shared/SuggestedNameField';
+import { SuggestedNameField } from '../../../components/forms/SuggestedNameField';
 import { useEditedRecord } from '../../shared/useEditedRecord';
 import { useScenarioOptions } from '../../shared/useRecordOptions';
 
@@ -23,13 +23,12 @@ export function ScenarioNameSheet({ scenarioId, ...sheetProps }: ScenarioNameShe
   const otherNames = useScenarioOptions()
     .filter(({ value }) => value !== id)
     .map(({ label }) => label.toLowerCase());
-  const isTaken = (name = '') => otherNames.includes(name.toLowerCase());
+  const isDuplicateName = (name = '') => otherNames.includes(name.toLowerCase());
   const form = useEditorForm<Scenario>({
     inputTypes: { name: 'text' },
     initialInput: existing ?? { id, createdAt: today },
-    buildResult: (input) => input,
     validateResult: (scenario) =>
-      isTaken(scenario.name)
+      isDuplicateName(scenario.name)
         ? [{ field: 'name', reason: 'duplicateName' }]
         : validateRecord('scenarios', scenario),
   });
@@ -44,7 +43,7 @@ export function ScenarioNameSheet({ scenarioId, ...sheetProps }: ScenarioNameShe
         form={form}
         placeholder={t('scenarios.namePlaceholder')}
         suggestions={t('scenarios.suggestions', { returnObjects: true }).filter(
-          (name) => !isTaken(name),
+          (name) => !isDuplicateName(name),
         )}
       />
     </FormSheet>

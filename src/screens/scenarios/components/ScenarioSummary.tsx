@@ -84,7 +84,7 @@ export function ScenarioSummary({ scenarioId }: { scenarioId: string }) {
       <TileGrid>
         <BalanceTile
           icon="trending-down-outline"
-          label={t('compare.lowest')}
+          label={t('common.lowestBalance')}
           date={lowest.date}
           balance={lowest.balance}
           baselineBalance={baseline.lowest.balance}

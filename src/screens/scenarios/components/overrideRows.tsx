@@ -3,13 +3,14 @@ import { useTranslation } from 'react-i18next';
 import { ListRow } from '../../../components/ui/ListRow';
 import { findById } from '../../../domain/plan';
 import type { DebtEvent, Item, ItemChange } from '../../../domain/records';
+import { isExpiredOneOff } from '../../../domain/scenarioRecords';
 import { useFormat } from '../../../i18n/format';
 import { useAppSelector } from '../../../state/hooks';
 import { selectToday } from '../../../state/selectors/planSelectors';
 import { CHANGE_STYLES, getChangeMessage } from '../../items/changes/describeChange';
 import { describeSchedule } from '../../items/describeSchedule';
-import { DEBT_EVENT_STYLES, describeDebtEvent } from '../../shared/describeDebtEvent';
-import { getItemFlow, ITEM_FLOW_STYLES } from '../../shared/itemFlow';
+import { DEBT_EVENT_STYLES, describeDebtEvent } from '../../shared/debts/describeDebtEvent';
+import { getItemFlow, ITEM_FLOW_STYLES } from '../../shared/items/itemFlow';
 
 const EXPIRED_STYLE = { icon: 'warning-outline', tone: 'warning' } as const;
 
@@ -19,7 +20,7 @@ export function AddedItemRow({ item }: { item: Item }) {
   const navigation = useNavigation();
   const { name, expected, start, end, scheduleUnit } = item;
   const flow = getItemFlow(item);
-  const isExpired = start < useAppSelector(selectToday) && scheduleUnit === undefined;
+  const isExpired = isExpiredOneOff(item, useAppSelector(selectToday));
 
   function describeDates(): string {
     if (isExpired) return t('scenarios.overrides.expired', { start });

@@ -21,7 +21,6 @@ function CurrencySheet({ currency, onChange, onClose }: CurrencyRowProps & { onC
   const form = useEditorForm<{ currency: string }>({
     inputTypes: { currency: 'text' },
     initialInput: { currency },
-    buildResult: (input) => input,
     validateResult: (result) => validateFields({ currency: SETTINGS_FIELDS.currency }, result),
   });
   const typedSymbol = useInputValue(form, 'currency');

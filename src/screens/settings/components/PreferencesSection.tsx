@@ -17,12 +17,12 @@ export function PreferencesSection() {
   const { t } = useTranslation();
   const { formatWeekday } = useFormat();
   const dispatch = useAppDispatch();
-  const editPlan = usePlanEditor();
+  const applyEdit = usePlanEditor();
   const settings = useAppSelector((state) => state.plan.settings);
   const themeChoice = useAppSelector((state) => state.preferences.theme);
 
   function saveHorizon(defaultHorizon: Horizon) {
-    editPlan(saveSettings({ defaultHorizon }));
+    applyEdit(saveSettings({ defaultHorizon }));
     // A horizon chosen on Forecast would hide the new default until the next launch.
     dispatch(viewChanged({ horizon: undefined }));
   }
@@ -31,14 +31,14 @@ export function PreferencesSection() {
     <SettingsCard title={t('settings.sections.preferences')}>
       <CurrencyRow
         currency={settings.currency}
-        onChange={(currency) => editPlan(saveSettings({ currency }))}
+        onChange={(currency) => applyEdit(saveSettings({ currency }))}
       />
       <ChoiceRow
         icon="calendar-outline"
         label={t('settings.weekStart')}
         options={WEEK_STARTS.map((value) => ({ value, title: formatWeekday(value) }))}
         value={settings.weekStart}
-        onChange={(weekStart) => editPlan(saveSettings({ weekStart }))}
+        onChange={(weekStart) => applyEdit(saveSettings({ weekStart }))}
       />
       <ChoiceRow
         icon="analytics-outline"

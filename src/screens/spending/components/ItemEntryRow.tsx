@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ListRow } from '../../../components/ui/ListRow';
 import type { SpendingEntry } from '../../../engine/budgets/spending';
 import { useFormat } from '../../../i18n/format';
-import { useCategoryLookup } from '../../shared/useCategoryLookup';
+import { useCategoryLookup } from '../../shared/categories/useCategoryLookup';
 
 type ItemEntry = Extract<SpendingEntry, { kind: 'item' }>;
 

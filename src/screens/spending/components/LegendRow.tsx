@@ -7,7 +7,7 @@ import { Text } from '../../../components/ui/Text';
 import type { CategorySpending } from '../../../engine/budgets/spending';
 import { useFormat } from '../../../i18n/format';
 import { SHADOWS } from '../../../theme/tokens';
-import { useCategoryLookup } from '../../shared/useCategoryLookup';
+import { useCategoryLookup } from '../../shared/categories/useCategoryLookup';
 
 export function LegendRow({ category, onPress }: { category: CategorySpending; onPress(): void }) {
   const { t } = useTranslation();

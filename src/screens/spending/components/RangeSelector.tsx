@@ -8,7 +8,7 @@ import { addDays, getDayParts, MIN_DAY } from '../../../domain/day';
 import { useFormat, type Format } from '../../../i18n/format';
 import { useAppSelector } from '../../../state/hooks';
 import { selectToday } from '../../../state/selectors/planSelectors';
-import { describeDayRange } from '../../shared/describeDayRange';
+import { describeDayRange } from '../../../i18n/describeDayRange';
 import { CALENDAR_UNITS, getCalendarRange, type SpendingRange } from '../spendingRange';
 
 const RANGE_UNITS = [...CALENDAR_UNITS, 'custom'] as const;

@@ -7,7 +7,7 @@ import { joinLabelParts } from '../../../components/ui/RowContainer';
 import { Text } from '../../../components/ui/Text';
 import type { Spending } from '../../../engine/budgets/spending';
 import { useFormat } from '../../../i18n/format';
-import { useCategoryLookup } from '../../shared/useCategoryLookup';
+import { useCategoryLookup } from '../../shared/categories/useCategoryLookup';
 
 const SPOKEN_CATEGORY_COUNT = 3;
 

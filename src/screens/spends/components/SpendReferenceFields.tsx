@@ -5,8 +5,8 @@ import { TileGrid } from '../../../components/layout/TileGrid';
 import { findById } from '../../../domain/plan';
 import { useAppSelector, useAppStore } from '../../../state/hooks';
 import { AccountField } from '../../shared/AccountField';
-import { CategoryField } from '../../shared/CategoryField';
-import { useCategoryLookup } from '../../shared/useCategoryLookup';
+import { CategoryField } from '../../shared/categories/CategoryField';
+import { useCategoryLookup } from '../../shared/categories/useCategoryLookup';
 import { selectBudgetDefaults, type SpendForm } from '../useSpendForm';
 
 /** The budget and the account of a spend, and its category unless that is the budget's. */

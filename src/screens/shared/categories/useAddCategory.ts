@@ -1,9 +1,9 @@
-import { findCategoryByName } from '../../domain/categoryNames';
-import { saveRecord } from '../../domain/edits/saveRecords';
-import { createId } from '../../state/createId';
-import { useAppStore } from '../../state/hooks';
+import { findCategoryByName } from '../../../domain/categoryNames';
+import { saveRecord } from '../../../domain/edits/saveRecords';
+import { createId } from '../../../state/createId';
+import { useAppStore } from '../../../state/hooks';
 import { getNextCategoryColor } from './categoryColors';
-import { usePlanEditor } from './usePlanEditor';
+import { usePlanEditor } from '../usePlanEditor';
 
 /**
  * Returns a function that adds a category unless one already has that name. It returns the id of

@@ -1,5 +1,5 @@
-import { buildCategory } from '../../../test/builders';
-import { CATEGORY_COLORS } from '../../theme/tokens';
+import { buildCategory } from '../../../../test/builders';
+import { CATEGORY_COLORS } from '../../../theme/tokens';
 import { fillCategoryColors, getNextCategoryColor } from './categoryColors';
 
 const [GREEN, BLUE, AMBER] = CATEGORY_COLORS;

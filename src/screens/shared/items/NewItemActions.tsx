@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { QuickAction } from '../../components/ui/QuickAction';
-import type { Item } from '../../domain/records';
+import { QuickAction } from '../../../components/ui/QuickAction';
+import type { Item } from '../../../domain/records';
 import { ITEM_FLOWS, ITEM_FLOW_STYLES, type ItemFlow } from './itemFlow';
 
 const INITIAL_FIELDS: Record<ItemFlow, Partial<Item>> = {

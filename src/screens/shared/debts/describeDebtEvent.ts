@@ -1,8 +1,8 @@
 import type { TFunction } from 'i18next';
-import type { IconName } from '../../components/ui/Icon';
-import { getEffectiveDate } from '../../domain/debts/debtDates';
-import type { Debt, DebtEvent } from '../../domain/records';
-import type { Tone } from '../../theme/tokens';
+import type { IconName } from '../../../components/ui/Icon';
+import { getEffectiveDate } from '../../../domain/debts/debtDates';
+import type { Debt, DebtEvent } from '../../../domain/records';
+import type { Tone } from '../../../theme/tokens';
 
 export const DEBT_EVENT_STYLES: Record<DebtEvent['type'], { icon: IconName; tone: Tone }> = {
   purchase: { icon: 'bag-handle-outline', tone: 'negative' },
@@ -11,7 +11,7 @@ export const DEBT_EVENT_STYLES: Record<DebtEvent['type'], { icon: IconName; tone
   limit_change: { icon: 'speedometer-outline', tone: 'transfer' },
 };
 
-/** Words `event` as a sentence that names its debt. An extra is dated on the day it is taken. */
+/** Describes `event` as a sentence that names its debt. An extra is dated on the day it is taken. */
 export function describeDebtEvent(t: TFunction, event: DebtEvent, debt: Debt): string {
   const { type, amount, interestFreeUntil, until } = event;
   const values = { name: debt.name, amount, date: getEffectiveDate(debt, event) };

@@ -1,7 +1,7 @@
-import type { Category } from '../../domain/records';
-import { CATEGORY_COLORS } from '../../theme/tokens';
+import type { Category } from '../../../domain/records';
+import { CATEGORY_COLORS } from '../../../theme/tokens';
 
-/** Returns a function that hands out the least used palette colour, given `usedColors`. */
+/** Returns a function that allocates the least used palette colour, given `usedColors`. */
 function createColorAllocator(usedColors: readonly (string | undefined)[]): () => string {
   const usages = CATEGORY_COLORS.map((color) => ({
     color,

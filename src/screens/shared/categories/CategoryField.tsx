@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { PickerField } from '../../components/forms/choiceFields';
-import type { FieldName } from '../../components/forms/formSchema';
-import type { FieldProps } from '../../components/forms/useField';
-import { useAppSelector } from '../../state/hooks';
+import { PickerField } from '../../../components/forms/choiceFields';
+import type { FieldName } from '../../../components/forms/formSchema';
+import type { FieldProps } from '../../../components/forms/useField';
+import { useAppSelector } from '../../../state/hooks';
 import { NewCategoryPanel } from './NewCategoryPanel';
 import { useCategoryLookup } from './useCategoryLookup';
 

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Chip } from '../../components/ui/Chip';
-import { Text } from '../../components/ui/Text';
-import { findCategoryByName } from '../../domain/categoryNames';
-import { useAppSelector } from '../../state/hooks';
+import { Chip } from '../../../components/ui/Chip';
+import { Text } from '../../../components/ui/Text';
+import { findCategoryByName } from '../../../domain/categoryNames';
+import { useAppSelector } from '../../../state/hooks';
 
 interface CategorySuggestionsProps {
   maxCount?: number;

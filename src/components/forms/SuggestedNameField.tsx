@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
-import { TextField } from '../../components/forms/TextField';
-import type { FormFields } from '../../components/forms/useEditorForm';
-import { Chip } from '../../components/ui/Chip';
+import { TextField } from './TextField';
+import type { FormFields } from './useEditorForm';
+import { Chip } from '../ui/Chip';
 
 interface SuggestedNameFieldProps<Input> {
   form: FormFields<Input>;

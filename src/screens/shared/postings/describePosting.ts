@@ -1,9 +1,9 @@
 import type { TFunction } from 'i18next';
-import type { IconCircleProps } from '../../components/ui/IconCircle';
-import { findById, type Plan } from '../../domain/plan';
-import type { Account, Item } from '../../domain/records';
-import type { Posting } from '../../engine/accounts/postings';
-import { getItemFlow, ITEM_FLOW_STYLES } from './itemFlow';
+import type { IconCircleProps } from '../../../components/ui/IconCircle';
+import { findById, type Plan } from '../../../domain/plan';
+import type { Account, Item } from '../../../domain/records';
+import type { Posting } from '../../../engine/accounts/postings';
+import { getItemFlow, ITEM_FLOW_STYLES } from '../items/itemFlow';
 
 interface PostingDescription extends Pick<IconCircleProps, 'icon' | 'tone'> {
   title: string;

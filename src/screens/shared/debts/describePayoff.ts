@@ -1,9 +1,9 @@
 import type { TFunction } from 'i18next';
-import { getDayParts, type Day } from '../../domain/day';
-import type { Payoff } from '../../engine/debts/payoff';
-import type { Tone } from '../../theme/tokens';
+import { getDayParts, type Day } from '../../../domain/day';
+import { isOwedAtEnd, type Payoff } from '../../../engine/debts/payoff';
+import type { Tone } from '../../../theme/tokens';
 
-export interface PayoffDescription {
+interface PayoffDescription {
   /** For use under a label such as "Payoff date": "15 Sept 2029". It can wrap over lines. */
   value: string;
   /** The same status, for use without a label: "Paid off on 15 Sept 2029". */
@@ -22,13 +22,12 @@ function describeDates(t: TFunction, payoff: Payoff & { date: Day }): string {
     : t('debtSummaries.payoff.clearsAgain', { date, clearedAgainDate });
 }
 
-/** Words a five-year payoff status. `longRunDate` is the payoff date beyond those five years. */
+/** Describes a five-year payoff status. `longRunDate` is the payoff date beyond those five years. */
 export function describePayoff(t: TFunction, payoff: Payoff, longRunDate?: Day): PayoffDescription {
   if (payoff.date !== undefined) {
     const value = describeDates(t, payoff);
-    const isOwedAtEnd = payoff.status === 'usedAgain' && payoff.endBalance > 0;
     const sentence = t('debtSummaries.payoff.paidOff', { dates: value });
-    return { value, sentence, details: [], tone: isOwedAtEnd ? 'warning' : 'positive' };
+    return { value, sentence, details: [], tone: isOwedAtEnd(payoff) ? 'warning' : 'positive' };
   }
 
   const isClear = payoff.status === 'nothingOwed';

@@ -1,12 +1,12 @@
 import { createSelector } from '@reduxjs/toolkit';
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { IconName } from '../../components/ui/Icon';
-import { useAppSelector } from '../../state/hooks';
-import type { RootState } from '../../state/rootReducer';
-import { useThemeColors } from '../../theme/theme';
+import type { IconName } from '../../../components/ui/Icon';
+import { useAppSelector } from '../../../state/hooks';
+import type { RootState } from '../../../state/rootReducer';
+import { useThemeColors } from '../../../theme/theme';
 import { fillCategoryColors } from './categoryColors';
-import { DEFAULT_CATEGORY_ICON, getCategoryIcon } from './categoryIcon';
+import { DEFAULT_CATEGORY_ICON, inferCategoryIcon } from './categoryIcon';
 
 interface CategoryAppearance {
   name: string;
@@ -20,7 +20,7 @@ const selectAppearanceById = createSelector(
     new Map<string | undefined, CategoryAppearance>(
       fillCategoryColors(categories).map(({ id, name, colour }) => [
         id,
-        { name, color: colour, icon: getCategoryIcon(name) },
+        { name, color: colour, icon: inferCategoryIcon(name) },
       ]),
     ),
 );

@@ -2,15 +2,15 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { ScreenScroll } from '../../components/layout/screenContent';
-import { EmptyState } from '../../components/ui/EmptyState';
-import { Notice } from '../../components/ui/Notice';
-import { getEarlierDay } from '../../domain/day';
-import { countDays } from '../../domain/dayRange';
-import { getViewRange } from '../../engine/views/viewSummary';
-import { useAppSelector } from '../../state/hooks';
-import { selectForecastView } from '../../state/selectors/forecastSelectors';
-import { selectActiveAccounts } from '../../state/selectors/planSelectors';
+import { ScreenScroll } from '../../../components/layout/screenContent';
+import { EmptyState } from '../../../components/ui/EmptyState';
+import { Notice } from '../../../components/ui/Notice';
+import { getEarlierDay } from '../../../domain/day';
+import { countDays } from '../../../domain/dayRange';
+import { getViewRange } from '../../../engine/views/viewSummary';
+import { useAppSelector } from '../../../state/hooks';
+import { selectForecastView } from '../../../state/selectors/forecastSelectors';
+import { selectHasActiveAccounts } from '../../../state/selectors/planSelectors';
 import { useScenarioScrollReset } from './useScenarioScrollReset';
 import { ViewPickers } from './viewPickers';
 
@@ -59,7 +59,7 @@ interface ForecastBodyProps {
  */
 export function ForecastBody({ firstRun, children }: ForecastBodyProps) {
   const hasAccount = useAppSelector((state) => state.plan.accounts.length > 0);
-  const hasActiveAccount = useAppSelector((state) => selectActiveAccounts(state).length > 0);
+  const hasActiveAccount = useAppSelector(selectHasActiveAccounts);
   const scrollRef = useScenarioScrollReset();
   if (!hasActiveAccount) {
     return (

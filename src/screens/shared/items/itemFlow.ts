@@ -1,6 +1,6 @@
-import type { IconName } from '../../components/ui/Icon';
-import type { Item } from '../../domain/records';
-import type { Tone } from '../../theme/tokens';
+import type { IconName } from '../../../components/ui/Icon';
+import type { Item } from '../../../domain/records';
+import type { Tone } from '../../../theme/tokens';
 
 export const ITEM_FLOWS = ['income', 'expense', 'transfer'] as const;
 export type ItemFlow = (typeof ITEM_FLOWS)[number];

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import type { Posting } from '../../engine/accounts/postings';
-import { useAppSelector } from '../../state/hooks';
-import { selectPlan } from '../../state/selectors/planSelectors';
+import type { Posting } from '../../../engine/accounts/postings';
+import { useAppSelector } from '../../../state/hooks';
+import { selectPlan } from '../../../state/selectors/planSelectors';
 import { describePosting } from './describePosting';
 
 export function usePostingTitle(): (posting: Posting) => string {

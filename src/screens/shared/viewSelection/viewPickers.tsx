@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Picker } from '../../components/overlays/Picker';
-import { useAppDispatch, useAppSelector } from '../../state/hooks';
-import { selectViewedAccount, selectViewedScenario } from '../../state/selectors/viewSelectors';
-import { viewChanged } from '../../state/slices/viewSlice';
-import { useAccountOptions, useScenarioOptions } from './useRecordOptions';
+import { Picker } from '../../../components/overlays/Picker';
+import { useAppDispatch, useAppSelector } from '../../../state/hooks';
+import { selectViewedAccount, selectViewedScenario } from '../../../state/selectors/viewSelectors';
+import { viewChanged } from '../../../state/slices/viewSlice';
+import { useAccountOptions, useScenarioOptions } from '../useRecordOptions';
 
 function ViewedAccountPicker() {
   const { t } = useTranslation();

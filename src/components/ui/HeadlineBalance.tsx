@@ -1,7 +1,7 @@
-import { getBalanceTone } from '../../components/ui/amountTones';
-import { FittedText } from '../../components/ui/FittedText';
-import { RowContainer } from '../../components/ui/RowContainer';
-import { Text } from '../../components/ui/Text';
+import { getBalanceTone } from './amountTones';
+import { FittedText } from './FittedText';
+import { RowContainer } from './RowContainer';
+import { Text } from './Text';
 import { useFormat } from '../../i18n/format';
 
 interface HeadlineBalanceProps {

@@ -1,12 +1,12 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { TextField } from '../../components/forms/TextField';
-import { useEditorForm, type FormFields } from '../../components/forms/useEditorForm';
-import { Button } from '../../components/ui/Button';
-import { IconButton } from '../../components/ui/IconButton';
-import { COLLECTIONS } from '../../domain/collections';
-import { validateFields } from '../../domain/validation/validateRecord';
+import { TextField } from '../../../components/forms/TextField';
+import { useEditorForm, type FormFields } from '../../../components/forms/useEditorForm';
+import { Button } from '../../../components/ui/Button';
+import { IconButton } from '../../../components/ui/IconButton';
+import { COLLECTIONS } from '../../../domain/collections';
+import { validateFields } from '../../../domain/validation/validateRecord';
 import { CategorySuggestions } from './CategorySuggestions';
 import { useAddCategory } from './useAddCategory';
 
@@ -26,7 +26,6 @@ export function NewCategoryPanel({ parentForm, onAdd, onCancel }: NewCategoryPan
   const form = useEditorForm<{ name: string }>({
     inputTypes: { name: 'text' },
     initialInput: {},
-    buildResult: (input) => input,
     validateResult: (result) =>
       validateFields({ name: COLLECTIONS.categories.fields.name }, result),
   });

@@ -1,13 +1,13 @@
 import { useTranslation } from 'react-i18next';
-import { getCashflowTone } from '../../components/ui/amountTones';
-import { ListRow } from '../../components/ui/ListRow';
-import { findById } from '../../domain/plan';
-import type { Posting } from '../../engine/accounts/postings';
-import { useFormat } from '../../i18n/format';
-import { useAppSelector } from '../../state/hooks';
-import { selectPlan, selectToday } from '../../state/selectors/planSelectors';
+import { getCashflowTone } from '../../../components/ui/amountTones';
+import { ListRow } from '../../../components/ui/ListRow';
+import { findById } from '../../../domain/plan';
+import type { Posting } from '../../../engine/accounts/postings';
+import { useFormat } from '../../../i18n/format';
+import { useAppSelector } from '../../../state/hooks';
+import { selectPlan, selectToday } from '../../../state/selectors/planSelectors';
 import { describePosting } from './describePosting';
-import { useCategoryLookup } from './useCategoryLookup';
+import { useCategoryLookup } from '../categories/useCategoryLookup';
 
 interface PostingRowProps {
   posting: Posting;
@@ -29,7 +29,7 @@ export function PostingRow({ posting, showsDate, showsAccount, onPress }: Postin
   const category = categoryId === undefined ? undefined : getCategory(categoryId);
   const scenario = 'scenarioId' in source && findById(plan.scenarios, source.scenarioId);
   const subtitleParts = [
-    showsDate && (date === today ? t('calendar.today') : formatDay(date)),
+    showsDate && (date === today ? t('common.today') : formatDay(date)),
     detail,
     showsAccount && status !== 'internal' && findById(plan.accounts, accountId)?.name,
     scenario && t('items.scope.onlyIn', { name: scenario.name }),

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { getRegion } from '../../domain/regionSettings';
-import { useServices } from '../../services/services';
-import { useAppSelector } from '../../state/hooks';
+import { getRegion } from '../../../domain/regionSettings';
+import { useServices } from '../../../services/services';
+import { useAppSelector } from '../../../state/hooks';
 import type { ItemFlow } from './itemFlow';
 
 /** Lists the common item names of `flow` for the phone's region that the plan does not use yet. */
@@ -11,7 +11,9 @@ export function useNameSuggestions(flow: ItemFlow): string[] {
   const items = useAppSelector((state) => state.plan.items);
   const usedNames = new Set(items.map((item) => item.name.toLowerCase()));
   const names: readonly string[] = t(`items.suggestions.${flow}`, { returnObjects: true });
-  const foreignNames: readonly string[] =
+  const excludedNames: readonly string[] =
     region === 'GB' ? [] : t('items.britishSuggestions', { returnObjects: true });
-  return names.filter((name) => !usedNames.has(name.toLowerCase()) && !foreignNames.includes(name));
+  return names.filter(
+    (name) => !usedNames.has(name.toLowerCase()) && !excludedNames.includes(name),
+  );
 }

@@ -6,14 +6,14 @@ import { FIXED_COLORS, HEADER_GRADIENT, MAX_CONTROL_FONT_SCALE } from '../../the
 import { IconButton, type IconButtonProps } from '../ui/IconButton';
 import { Text } from '../ui/Text';
 
-export interface GradientHeaderProps {
+export interface StackHeaderProps {
   title: string;
   subtitle?: string;
   action?: Omit<IconButtonProps, 'tone'>;
   onBack(): void;
 }
 
-export function GradientHeader({ title, subtitle, action, onBack }: GradientHeaderProps) {
+export function StackHeader({ title, subtitle, action, onBack }: StackHeaderProps) {
   const { t } = useTranslation();
   const { Gradient } = useServices();
   const insets = useSafeAreaInsets();

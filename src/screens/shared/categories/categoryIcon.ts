@@ -1,4 +1,4 @@
-import type { IconName } from '../../components/ui/Icon';
+import type { IconName } from '../../../components/ui/Icon';
 
 export const DEFAULT_CATEGORY_ICON: IconName = 'pricetag-outline';
 
@@ -27,6 +27,6 @@ const ICON_PATTERNS: readonly [RegExp, IconName][] = [
 ];
 
 /** Chooses an icon from the words of `name`, since a category stores none. */
-export function getCategoryIcon(name: string, fallback = DEFAULT_CATEGORY_ICON): IconName {
+export function inferCategoryIcon(name: string, fallback = DEFAULT_CATEGORY_ICON): IconName {
   return ICON_PATTERNS.find(([pattern]) => pattern.test(name))?.[1] ?? fallback;
 }
