@@ -24,3 +24,9 @@ test('dismissing the checklist is stored', async () => {
   await pressButton('Dismiss the checklist');
   expect(store.data.preferences.isChecklistDismissed).toBe(true);
 });
+
+test('the checklist omits British bills in another region', async () => {
+  await renderApp({ plan, locale: 'en-US' });
+  await screen.findByRole('button', { name: 'Dismiss the checklist' });
+  expect(screen.queryByRole('button', { name: 'Add Council tax' })).toBeNull();
+});
