@@ -1,30 +1,15 @@
-import { useEffect, useMemo } from 'react';
+import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DateField } from '../../../components/forms/DateField';
 import { MoneyField } from '../../../components/forms/MoneyField';
 import { useLiveResult } from '../../../components/forms/useLiveResult';
 import { listNewBalanceEntries } from '../../../engine/edits/saveAccount';
 import { useAppSelector } from '../../../state/hooks';
-import { selectPlan, selectToday } from '../../../state/selectors/planSelectors';
+import { selectPlan } from '../../../state/selectors/planSelectors';
 import { UpcomingEntries } from '../../checkIn/components/UpcomingEntries';
 import type { AnswerState } from '../../checkIn/useReviewAnswers';
 import type { AccountForm } from '../useAccountForm';
-import { useInputValue } from '../../../components/forms/useField';
-import { useLatest } from '../../../components/hooks/useLatest';
-
-/** Dates a newly typed balance today, and restores the stored date along with the stored figure. */
-function useBalanceDateDefault(form: AccountForm): void {
-  const today = useAppSelector(selectToday);
-  const isBalanceEdited = useInputValue(form, 'balance') !== form.initialInput.balance;
-  const formRef = useLatest(form);
-  useEffect(() => {
-    const { initialInput, evaluateInput, setInput } = formRef.current;
-    const storedDate = initialInput.balanceDate ?? today;
-    const [from, to] = isBalanceEdited ? [storedDate, today] : [today, storedDate];
-    if (storedDate < today && evaluateInput().result.balanceDate === from)
-      setInput('balanceDate', to);
-  }, [isBalanceEdited, today, formRef]);
-}
+import { useBalanceDateDefault } from '../../shared/useBalanceDateDefault';
 
 interface BalanceFieldsProps extends AnswerState {
   form: AccountForm;

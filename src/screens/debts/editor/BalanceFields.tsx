@@ -1,29 +1,9 @@
-import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DateField } from '../../../components/forms/DateField';
 import { MoneyField } from '../../../components/forms/MoneyField';
 import type { FormFields } from '../../../components/forms/useEditorForm';
-import { useInputValue } from '../../../components/forms/useField';
-import { useAppSelector } from '../../../state/hooks';
-import { selectToday } from '../../../state/selectors/planSelectors';
 import type { DebtInput } from './useDebtForm';
-
-/**
- * Moves an untouched past date to today when the balance is first edited. A new figure under the
- * old date would have the payments since then taken from it again.
- */
-function useTodayForNewBalance(form: FormFields<DebtInput>): void {
-  const today = useAppSelector(selectToday);
-  const isBalanceEdited = useInputValue(form, 'balance') !== form.initialInput.balance;
-  const date = useInputValue(form, 'balanceDate');
-  const hasRunRef = useRef(false);
-  useEffect(() => {
-    if (!isBalanceEdited || hasRunRef.current) return;
-    hasRunRef.current = true;
-    const isDateUntouched = date !== undefined && date === form.initialInput.balanceDate;
-    if (isDateUntouched && date < today) form.setInput('balanceDate', today);
-  }, [form, isBalanceEdited, date, today]);
-}
+import { useBalanceDateDefault } from '../../shared/useBalanceDateDefault';
 
 interface BalanceFieldsProps {
   form: FormFields<DebtInput>;
@@ -32,7 +12,7 @@ interface BalanceFieldsProps {
 
 export function BalanceFields({ form, autoFocus }: BalanceFieldsProps) {
   const { t } = useTranslation();
-  useTodayForNewBalance(form);
+  useBalanceDateDefault(form);
   return (
     <>
       <MoneyField
