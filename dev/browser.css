@@ -24,13 +24,17 @@ html {
   background: #6b7280;
 }
 
-/* The transform confines modals, which have a fixed position, to the phone-width frame. */
 body {
   height: 100%;
   max-width: 430px;
   margin: 0 auto;
   overflow: clip;
-  transform: translate(0);
+}
+
+/* Modals span the window, so a bottom sheet needs the width of the frame too. */
+[data-testid='AnimatedView'] {
+  max-width: 430px;
+  align-self: center;
 }
 
 #root {

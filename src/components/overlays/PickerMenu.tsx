@@ -76,6 +76,7 @@ export function PickerMenu({ label, entries, anchorRef, onClose }: PickerMenuPro
       valueField="index"
       placeholder=""
       dropdownPosition={position}
+      mode="auto"
       inverted={false}
       autoScroll={false}
       maxHeight={360}
