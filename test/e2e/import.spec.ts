@@ -37,7 +37,7 @@ async function exportFromSettings(app) {
 
 async function readFiveYearForecast(app) {
   await app.selectOption('5 years');
-  await expect(app.getRow(/^Lowest/)).toBeVisible();
+  await expect(app.getRow(/^Safe to spend, .* 2032$/)).toBeVisible();
   const snapshot = await app.activeLayer.ariaSnapshot();
   return snapshot.split('\n').filter((line) => line.includes('$'));
 }

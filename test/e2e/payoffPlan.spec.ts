@@ -36,7 +36,7 @@ test('a mortgage takes part once the user includes it', async ({ app }) => {
   await expect(app.getRow(/could clear the included debts by, October 2027$/)).toBeVisible();
   await app.pressButton('Debts and start date, 1 of 2 included');
   await app.getByRole('checkbox', /^Home/).click();
-  await expect(app.getRow(/could clear them all by, December 2031$/)).toBeVisible();
+  await expect(app.getRow(/could clear your debts by, December 2031$/)).toBeVisible();
 });
 
 test('a plan with no extra payments is not saved', async ({ app }) => {
